@@ -1,0 +1,87 @@
+import type { OrgAlert } from './entities/alert';
+import type { Attendance, Presence } from './entities/attendance';
+import type { AuditEntry } from './entities/audit-entry';
+import type { ParticipantContacts } from './entities/contacts';
+import type { OrgEvent } from './entities/event';
+import type { Membership } from './entities/membership';
+import type { RegisteredDevice, UserNotification } from './entities/notification';
+import type { Organisation } from './entities/organisation';
+import type { EncryptedMedicalNotes, Group, Participant } from './entities/participant';
+import type { Photo } from './entities/photo';
+import type { PickupCollections } from './entities/pickup';
+import type { ReportCollections } from './entities/reports';
+import type { RateLimitLog, RequestReceipt, SignInCode } from './entities/server-records';
+import type { User } from './entities/user';
+import type { VolunteerCollections } from './entities/volunteers';
+
+/** Maps each Firestore collection to the type of its documents. */
+export interface Collections extends PickupCollections, VolunteerCollections, ReportCollections {
+  organisations: Organisation;
+  users: User;
+  memberships: Membership;
+  signInCodes: SignInCode;
+  rateLimits: RateLimitLog;
+  requestReceipts: RequestReceipt;
+  participants: Participant;
+  participantContacts: ParticipantContacts;
+  medicalNotes: EncryptedMedicalNotes;
+  groups: Group;
+  events: OrgEvent;
+  attendances: Attendance;
+  presences: Presence;
+  photos: Photo;
+  alerts: OrgAlert;
+  notifications: UserNotification;
+  devices: RegisteredDevice;
+  auditEntries: AuditEntry;
+}
+
+export type CollectionName = keyof Collections;
+
+const TOP_LEVEL_COLLECTIONS: readonly CollectionName[] = [
+  'organisations',
+  'users',
+  'memberships',
+  'signInCodes',
+  'rateLimits',
+  'requestReceipts',
+];
+
+export function getCollectionPath(orgId: string | null, name: CollectionName): string {
+  if (TOP_LEVEL_COLLECTIONS.includes(name)) {
+    return name;
+  }
+  if (orgId === null) {
+    throw new Error(`orgId is required for collection ${name}, received null`);
+  }
+  return `organisations/${orgId}/${name}`;
+}
+
+type FieldName<Name extends CollectionName> = keyof Collections[Name] & string;
+
+export type FilterOperator =
+  '==' | '!=' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains' | 'array-contains-any';
+
+/** A serialisable Firestore query, used by both the app and the functions. */
+export interface QuerySpec<Name extends CollectionName> {
+  where?: [FieldName<Name>, FilterOperator, unknown][];
+  orderBy?: [FieldName<Name>, 'asc' | 'desc'][];
+  /** One value for each `orderBy` field. */
+  startAfter?: unknown[];
+  limit?: number;
+}
+
+/**
+ * Converts stored document data to its entity by dropping the two Timestamp
+ * fields that the server adds: `updatedAt` (roster cursor) and `ttl`.
+ */
+export function toEntity<Name extends CollectionName>(
+  data: Record<string, unknown>,
+): Collections[Name] {
+  const { updatedAt, ttl, ...entity } = data;
+  return entity as unknown as Collections[Name];
+}
+
+export function isTombstone(entity: object): boolean {
+  return 'deletedAt' in entity && entity.deletedAt !== null;
+}

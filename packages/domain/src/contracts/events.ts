@@ -1,0 +1,5 @@
+import type { ContractTable } from './contract';
+
+export type EventReasonCode = never;
+
+export const eventContracts = {} satisfies ContractTable;

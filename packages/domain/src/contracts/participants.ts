@@ -1,0 +1,5 @@
+import type { ContractTable } from './contract';
+
+export type ParticipantReasonCode = never;
+
+export const participantContracts = {} satisfies ContractTable;

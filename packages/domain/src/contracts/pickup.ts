@@ -1,0 +1,5 @@
+import type { ContractTable } from './contract';
+
+export type PickupReasonCode = never;
+
+export const pickupContracts = {} satisfies ContractTable;

@@ -1,0 +1,5 @@
+import type { ContractTable } from './contract';
+
+export type ReportReasonCode = never;
+
+export const reportContracts = {} satisfies ContractTable;

@@ -1,0 +1,64 @@
+import type { TenantEntity } from './base';
+
+export const ALL_ROLES = ['admin', 'volunteer', 'parent', 'pickup_contact'] as const;
+export type Role = (typeof ALL_ROLES)[number];
+export const ADMIN_ROLES: readonly Role[] = ['admin'];
+export const STAFF_ROLES: readonly Role[] = ['admin', 'volunteer'];
+
+export type MembershipStatus = 'invited' | 'active' | 'suspended';
+
+export interface Membership extends TenantEntity {
+  userId: string;
+  authSubject: string;
+  email: string;
+  role: Role;
+  status: MembershipStatus;
+  displayName: string;
+  /** Null while invited: the invitee can read this document, and the phone suffix is their proof of identity. */
+  phone: string | null;
+  photoId: string | null;
+  /** Shown to an invitee, who cannot read the organisation document. */
+  organisationName: string;
+  requiresPhoneSuffix: boolean;
+  failedPhoneTries: number;
+  invitedAt: number;
+  acceptedAt: number | null;
+}
+
+export function getMembershipId(orgId: string, userId: string): string {
+  return `${orgId}_${userId}`;
+}
+
+export function isStaffRole(role: Role): boolean {
+  return STAFF_ROLES.includes(role);
+}
+
+/** ALL_ROLES is ordered from most to least privileged. */
+export function getHigherRole(first: Role, second: Role): Role {
+  return ALL_ROLES.indexOf(first) <= ALL_ROLES.indexOf(second) ? first : second;
+}
+
+type RequiredMembershipFields = Pick<
+  Membership,
+  'userId' | 'email' | 'displayName' | 'role' | 'invitedAt'
+>;
+
+/** Builds an invited membership, with `fields` applied over it. */
+export function buildMembership(
+  organisation: { id: string; name: string },
+  fields: RequiredMembershipFields & Partial<Membership>,
+): Membership {
+  return {
+    id: getMembershipId(organisation.id, fields.userId),
+    orgId: organisation.id,
+    organisationName: organisation.name,
+    authSubject: fields.userId,
+    status: 'invited',
+    phone: null,
+    photoId: null,
+    requiresPhoneSuffix: false,
+    failedPhoneTries: 0,
+    acceptedAt: null,
+    ...fields,
+  };
+}

@@ -1,0 +1,5 @@
+import type { TenantEntity } from './base';
+
+export interface ReportCollections {
+  eventSummaries: TenantEntity;
+}
