@@ -1,0 +1,40 @@
+import {
+  type Attendance,
+  buildAttendance,
+  type CheckInMethod,
+  getLatestVisit,
+} from '@kinlatch/domain/entities/attendance';
+import type { OrgEvent } from '@kinlatch/domain/entities/event';
+import type { OrgContext } from '../actions/context';
+import type { ParticipantRecord } from '../contacts/participant-access';
+import { addToPickupCodes } from '../pickup-codes/code-coverage';
+import { addPresence } from './presence';
+import { saveAttendance } from './save-attendance';
+
+export interface VisitRequest extends ParticipantRecord {
+  event: OrgEvent;
+  attendance: Attendance | undefined;
+  checkedInAt: number;
+  checkInMethod: CheckInMethod;
+}
+
+/** Records an allowed check-in. After a release it opens a new visit on the same attendance and replaces the tokens. */
+export async function startVisit(context: OrgContext, request: VisitRequest): Promise<void> {
+  const { event, participant, contacts, attendance, checkedInAt, checkInMethod } = request;
+  const isReturning = attendance?.status === 'checked_out';
+  saveAttendance(context, {
+    participant,
+    before: attendance,
+    after: buildAttendance(event, participant, {
+      status: 'checked_in',
+      checkedInAt,
+      checkedInBy: context.userId,
+      checkedInByName: context.actorName,
+      checkInMethod,
+      syncedAt: context.now,
+      earlierVisits: isReturning ? [...attendance.earlierVisits, getLatestVisit(attendance)] : [],
+    }),
+  });
+  await addPresence(context, participant.id, event.id);
+  await addToPickupCodes(context, event, contacts, { replacesTokens: isReturning });
+}

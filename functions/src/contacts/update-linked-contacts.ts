@@ -1,0 +1,30 @@
+import type { CollectorRecord, ParticipantContacts } from '@kinlatch/domain/entities/contacts';
+import type { OrgContext } from '../actions/context';
+import { saveContacts } from './save-contacts';
+
+/** The contacts of every participant for whom `userId` is a guardian or a pickup contact. */
+export function listLinkedContacts(
+  context: OrgContext,
+  userId: string,
+): Promise<ParticipantContacts[]> {
+  return context.store.query('participantContacts', {
+    where: [['linkedUserIds', 'array-contains', userId]],
+  });
+}
+
+/** Copies a change of a member's status, name, phone or photo to every contact record that links to them. */
+export async function updateLinkedContacts(
+  context: OrgContext,
+  userId: string,
+  changes: Partial<CollectorRecord>,
+): Promise<void> {
+  const applyChanges = <Item extends CollectorRecord>(record: Item): Item =>
+    record.userId === userId ? { ...record, ...changes } : record;
+  for (const contacts of await listLinkedContacts(context, userId)) {
+    await saveContacts(context, {
+      ...contacts,
+      guardians: contacts.guardians.map(applyChanges),
+      pickupContacts: contacts.pickupContacts.map(applyChanges),
+    });
+  }
+}

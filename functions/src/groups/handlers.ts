@@ -1,0 +1,5 @@
+import type { groupContracts } from '@kinlatch/domain/contracts/groups';
+import type { HandlerTable } from '../actions/context';
+import { saveGroup } from './save-group';
+
+export const groupHandlers: HandlerTable<typeof groupContracts> = { saveGroup };

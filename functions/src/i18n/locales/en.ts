@@ -1,0 +1,21 @@
+import attendance from './en/attendance.json';
+import common from './en/common.json';
+import events from './en/events.json';
+import family from './en/family.json';
+import members from './en/members.json';
+import notifications from './en/notifications.json';
+import participants from './en/participants.json';
+import pickup from './en/pickup.json';
+import volunteers from './en/volunteers.json';
+
+export const en = {
+  attendance,
+  common,
+  events,
+  family,
+  members,
+  notifications,
+  participants,
+  pickup,
+  volunteers,
+};

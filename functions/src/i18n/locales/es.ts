@@ -1,0 +1,21 @@
+import attendance from './es/attendance.json';
+import common from './es/common.json';
+import events from './es/events.json';
+import family from './es/family.json';
+import members from './es/members.json';
+import notifications from './es/notifications.json';
+import participants from './es/participants.json';
+import pickup from './es/pickup.json';
+import volunteers from './es/volunteers.json';
+
+export const es = {
+  attendance,
+  common,
+  events,
+  family,
+  members,
+  notifications,
+  participants,
+  pickup,
+  volunteers,
+};

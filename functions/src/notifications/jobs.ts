@@ -1,0 +1,3 @@
+import type { JobTable } from '../jobs/scheduled-job';
+
+export const notificationJobs: JobTable = {};
