@@ -1,0 +1,1 @@
+export function useFamilySync(): void {}

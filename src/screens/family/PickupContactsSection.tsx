@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function PickupContactsSection(_props: { participantId: string }): ReactElement | null {
+  return null;
+}

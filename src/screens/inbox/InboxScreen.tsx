@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/layout/Screen';
+import { useTranslation } from '../../i18n/use-translation';
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('common.tabs.inbox')}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function RestrictionsSection(_props: { participantId: string }): ReactElement | null {
+  return null;
+}

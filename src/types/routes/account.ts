@@ -1,0 +1,5 @@
+export type AccountRoutes = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+  OrgPicker: undefined;
+};

@@ -1,0 +1,4 @@
+export type CheckInRoutes = {
+  RoomList: { eventId: string; showsMedicalOnly?: boolean };
+  SyncConflict: { alertId: string };
+};

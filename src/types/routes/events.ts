@@ -1,0 +1,7 @@
+export type EventsRoutes = {
+  Onboarding: undefined;
+  CreateOrganisation: undefined;
+  Events: undefined;
+  EventDetail: { eventId: string };
+  EventEdit: { eventId: string } | undefined;
+};

@@ -1,0 +1,6 @@
+export type FamilyRoutes = {
+  MyChildren: undefined;
+  Pass: undefined;
+  PickupContacts: undefined;
+  DeskPass: { attendanceId: string };
+};

@@ -1,0 +1,3 @@
+export type ImportsRoutes = {
+  RosterImport: undefined;
+};

@@ -1,0 +1,4 @@
+export type ReportsRoutes = {
+  Reports: undefined;
+  AuditLog: undefined;
+};

@@ -1,0 +1,6 @@
+export type VolunteersRoutes = {
+  Members: undefined;
+  InviteMember: undefined;
+  Volunteers: { eventId: string } | undefined;
+  MyDuties: undefined;
+};
