@@ -1,0 +1,45 @@
+import './silence-debug-log';
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import express from 'express';
+import type { HttpsFunction, Request } from 'firebase-functions/v2/https';
+import { createFunctions } from '../../functions/src/create-functions';
+import type { Dependencies } from '../../functions/src/dependencies';
+import { DEV_HOST } from '../settings';
+
+export interface CallableServer {
+  url: string;
+  close: () => Promise<void>;
+}
+
+interface CallableServerOptions {
+  /** Defaults to a free port. */
+  port?: number;
+  extraCallables?: Record<string, HttpsFunction>;
+}
+
+/** Serves the real callables over HTTP from this process. */
+export async function startCallableServer(
+  dependencies: Dependencies,
+  { port = 0, extraCallables }: CallableServerOptions = {},
+): Promise<CallableServer> {
+  const { requestCode, verifyCode, executeAction } = createFunctions(() => dependencies);
+  const application = express().use(express.json({ limit: '32mb' }));
+  for (const [name, callable] of Object.entries({
+    requestCode,
+    verifyCode,
+    executeAction,
+    ...extraCallables,
+  })) {
+    application.all(`/${name}`, (request, response) => callable(request as Request, response));
+  }
+  const server = application.listen(port, DEV_HOST);
+  await once(server, 'listening');
+  return {
+    url: `http://${DEV_HOST}:${(server.address() as AddressInfo).port}`,
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

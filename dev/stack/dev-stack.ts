@@ -1,0 +1,38 @@
+import { createDevDependencies } from '../backend/dev-dependencies';
+import { seedDemoData } from '../seed/seed-demo-data';
+import { DEV_HOST, DEV_PORTS } from '../settings';
+import { ensureDataEmulators, requireEmulatorPrograms, startAllEmulators } from './emulators';
+import { startMailInbox } from './mail-inbox';
+import { startMetro } from './metro';
+import { requireFreePorts } from './processes';
+import { startScheduleTimer } from './schedule-timer';
+import { isDevStackRunning } from './stack-status';
+
+async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
+  const operation = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
+  await fetch(`http://${DEV_HOST}:${DEV_PORTS.hub}/functions/${operation}`, { method: 'PUT' });
+}
+
+async function startBackend(): Promise<void> {
+  await startAllEmulators();
+  const dependencies = createDevDependencies();
+  // The Functions emulator would start a process for each seeded notification.
+  await setTriggersEnabled(false);
+  await seedDemoData(dependencies, Intl.DateTimeFormat().resolvedOptions().timeZone);
+  await setTriggersEnabled(true);
+  startScheduleTimer(dependencies);
+}
+
+export async function startDevStack(): Promise<void> {
+  requireEmulatorPrograms();
+  await requireFreePorts(DEV_PORTS);
+  await Promise.all([startMailInbox(), startBackend(), startMetro()]);
+}
+
+/** Starts Auth, Firestore and Metro, unless `npm run dev` already provides them. */
+export async function ensurePreviewServices(): Promise<void> {
+  if (!(await isDevStackRunning())) {
+    await requireFreePorts({ metro: DEV_PORTS.metro });
+    await Promise.all([ensureDataEmulators(), startMetro()]);
+  }
+}

@@ -1,0 +1,21 @@
+import type { Unsubscribe } from '../../src/services/device/device-services';
+
+/** A list of listeners. */
+export class Signal<Value = void> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  get listenerCount(): number {
+    return this.listeners.size;
+  }
+
+  subscribe = (listener: (value: Value) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  emit(value: Value): void {
+    [...this.listeners].forEach(listener => listener(value));
+  }
+}
