@@ -30,7 +30,7 @@ const importZones = [
     from: './src/services/native',
   },
   {
-    target: ['./src', './functions', './packages', './App.tsx', './index.js'],
+    target: ['./src', './functions', './packages', './App.tsx', './register-app.tsx', './index.js'],
     from: ['./dev', './test'],
   },
   { target: ['./functions', './packages'], from: './src' },
@@ -99,7 +99,7 @@ export default typescript.config(
   },
   {
     name: 'imports',
-    files: ['{src,functions,packages}/**/*.{ts,tsx}', 'App.tsx', 'index.js'],
+    files: ['{src,functions,packages}/**/*.{ts,tsx}', '*.tsx', 'index.js'],
     ignores: TEST_FILES,
     plugins: { 'import-x': importX },
     settings: {

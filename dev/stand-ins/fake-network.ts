@@ -1,7 +1,7 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import type { NetworkService } from '../../src/services/device/device-services';
 import type { FirebaseClient } from '../../src/services/firebase/firebase-client';
-import { Signal } from './signal';
+import { Signal } from '../../src/utils/signal';
 
 /** `fail` never reaches the server. `drop_response` is applied by the server, then fails. `hang` never settles. */
 export type RequestFault = 'fail' | 'drop_response' | 'hang';

@@ -14,10 +14,11 @@ import type {
   ScheduledNotification,
 } from '../../src/services/device/notification-service';
 import type { ScannerViewProps, SharedFile } from '../../src/services/device/picker-services';
+import { TapRelay } from '../../src/services/device/tap-relay';
 import type { FirebaseClient } from '../../src/services/firebase/firebase-client';
 import { FakeNetwork } from './fake-network';
 import { createMemoryStorage } from './memory-storage';
-import { Signal } from './signal';
+import { Signal } from '../../src/utils/signal';
 import { TypedDateDialog } from './TypedDateDialog';
 
 /** Stands in for a phone's hardware and system dialogs. Tests and the preview set its inputs and read its outputs. */
@@ -54,9 +55,8 @@ export class FakePhone {
 
   readonly scans = new Signal<string>();
   private readonly positions = new Signal<Position>();
-  private readonly taps = new Signal<NotificationTarget>();
+  private readonly taps = new TapRelay();
   private position: Position | null = null;
-  private pendingTap: NotificationTarget | null = null;
 
   scanText(text: string): void {
     this.scans.emit(text);
@@ -68,8 +68,7 @@ export class FakePhone {
   }
 
   tapNotification(target: NotificationTarget): void {
-    this.pendingTap = this.taps.listenerCount === 0 ? target : null;
-    this.taps.emit(target);
+    this.taps.relayTap(target);
   }
 
   createServices(firebase: FirebaseClient, clock: Clock): AppServices {
@@ -112,13 +111,7 @@ export class FakePhone {
         displayNotification: async notification =>
           void this.displayedNotifications.push(notification),
         replaceScheduled: async notifications => void (this.scheduledNotifications = notifications),
-        subscribeToTaps: onTap => {
-          const unsubscribe = this.taps.subscribe(onTap);
-          if (this.pendingTap) {
-            this.tapNotification(this.pendingTap);
-          }
-          return unsubscribe;
-        },
+        subscribeToTaps: this.taps.subscribe,
       },
       photoPicker: { pickPhoto: async () => this.pickedPhoto },
       documentPicker: {

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../src/services/storage/key-value-storage';
-import { Signal } from './signal';
+import { Signal } from '../../src/utils/signal';
 
 export function createMemoryStorage(initialValues: Record<string, string> = {}): KeyValueStorage {
   const values = new Map(Object.entries(initialValues));

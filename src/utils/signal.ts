@@ -1,5 +1,3 @@
-import type { Unsubscribe } from '../../src/services/device/device-services';
-
 /** A list of listeners. */
 export class Signal<Value = void> {
   private readonly listeners = new Set<(value: Value) => void>();
@@ -8,7 +6,7 @@ export class Signal<Value = void> {
     return this.listeners.size;
   }
 
-  subscribe = (listener: (value: Value) => void): Unsubscribe => {
+  subscribe = (listener: (value: Value) => void): (() => void) => {
     this.listeners.add(listener);
     return () => {
       this.listeners.delete(listener);

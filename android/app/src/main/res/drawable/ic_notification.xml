@@ -1,0 +1,7 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp" android:height="24dp" android:viewportWidth="100" android:viewportHeight="100">
+    <group android:pivotX="50" android:pivotY="50" android:scaleX="1.45" android:scaleY="1.45">
+        <path android:pathData="M27,76V47a23,23 0,0 1,46 0v29" android:strokeColor="#FFFFFF" android:strokeWidth="9" android:strokeLineCap="round" />
+        <path android:pathData="M42,50a8,8 0,1 1,16 0a8,8 0,1 1,-16 0zM39,80v-7a11,11 0,0 1,22 0v7z" android:fillColor="#FFFFFF" />
+    </group>
+</vector>
