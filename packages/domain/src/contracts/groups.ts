@@ -3,7 +3,7 @@ import { ADMIN_ROLES } from '../entities/membership';
 import { idSchema, makeOptional, nameSchema } from '../schemas/fields';
 import { type ContractTable, declareOutput } from './contract';
 
-export type GroupReasonCode = 'duplicate_group_name';
+export type GroupReasonCode = 'duplicate_group_name' | 'group_in_use';
 
 const ageSchema = makeOptional(z.int('groups.validation.age').min(0).max(25));
 
@@ -26,5 +26,11 @@ export const groupContracts = {
     roles: ADMIN_ROLES,
     input: saveGroupSchema,
     output: declareOutput(),
+  },
+  deleteGroup: {
+    kind: 'mutation',
+    roles: ADMIN_ROLES,
+    input: z.object({ groupId: idSchema }),
+    output: declareOutput<{ isDeleted: boolean }>(),
   },
 } satisfies ContractTable;

@@ -1,5 +1,88 @@
-import type { ContractTable } from './contract';
+import { z } from 'zod';
+import { ADMIN_ROLES, ALL_ROLES } from '../entities/membership';
+import type { Participant } from '../entities/participant';
+import type { ContactsView } from '../rules/participant-contacts';
+import { idSchema } from '../schemas/fields';
+import {
+  careDetailsSchema,
+  emergencyContactSchema,
+  guardianSchema,
+  participantSchema,
+} from '../schemas/participants';
+import { type ContractTable, declareOutput } from './contract';
 
-export type ParticipantReasonCode = never;
+export type ParticipantReasonCode = 'stale_medical_revision' | 'duplicate_guardian';
 
-export const participantContracts = {} satisfies ContractTable;
+/** The `latest` parameter of a `stale_medical_revision` refusal. */
+export type MedicalSummary = Pick<
+  Participant,
+  'allergies' | 'hasMedicalFlag' | 'hasMedicalNotes' | 'medicalRevision'
+>;
+
+const participantReferenceSchema = z.object({ participantId: idSchema });
+const contactReferenceSchema = participantReferenceSchema.extend({ id: idSchema });
+
+export const participantContracts = {
+  saveParticipant: {
+    kind: 'mutation',
+    roles: ADMIN_ROLES,
+    input: participantSchema,
+    output: declareOutput(),
+  },
+  updateCareDetails: {
+    kind: 'mutation',
+    roles: ALL_ROLES,
+    input: careDetailsSchema.extend({ participantId: idSchema }),
+    output: declareOutput(),
+  },
+  archiveParticipant: {
+    kind: 'mutation',
+    roles: ADMIN_ROLES,
+    input: participantReferenceSchema,
+    output: declareOutput(),
+  },
+  restoreParticipant: {
+    kind: 'mutation',
+    roles: ADMIN_ROLES,
+    input: participantReferenceSchema,
+    output: declareOutput(),
+  },
+  // A mutation, because each read commits an audit entry.
+  getMedicalNotes: {
+    kind: 'mutation',
+    roles: ALL_ROLES,
+    input: participantReferenceSchema,
+    output: declareOutput<{ medicalNotes: string }>(),
+    hasSecretOutput: true,
+  },
+  getParticipantContacts: {
+    kind: 'query',
+    roles: ALL_ROLES,
+    input: participantReferenceSchema,
+    output: declareOutput<ContactsView>(),
+  },
+  saveGuardian: {
+    kind: 'mutation',
+    roles: ADMIN_ROLES,
+    input: guardianSchema.extend({ participantId: idSchema }),
+    output: declareOutput<{ userId: string | null }>(),
+  },
+  removeGuardian: {
+    kind: 'mutation',
+    roles: ADMIN_ROLES,
+    input: contactReferenceSchema,
+    output: declareOutput(),
+  },
+  saveEmergencyContact: {
+    kind: 'mutation',
+    roles: ALL_ROLES,
+    input: emergencyContactSchema.extend({ participantId: idSchema }),
+    output: declareOutput(),
+  },
+  removeEmergencyContact: {
+    kind: 'mutation',
+    roles: ALL_ROLES,
+    input: contactReferenceSchema,
+    output: declareOutput(),
+  },
+} satisfies ContractTable;

@@ -1,0 +1,81 @@
+import type {
+  EmergencyContact,
+  Guardianship,
+  ParticipantContacts,
+} from '@kinlatch/domain/entities/contacts';
+import { isRestricted, type PersonIdentity } from '@kinlatch/domain/rules/collectors';
+import {
+  isDuplicateGuardian,
+  upsertEmergencyContact,
+  upsertGuardian,
+} from '@kinlatch/domain/rules/participant-contacts';
+import type { GuardianInput } from '@kinlatch/domain/schemas/participants';
+import type { OrgContext } from '../actions/context';
+import { RefusalError } from '../actions/refusal-error';
+import { ensureMembership } from '../members/ensure-membership';
+
+function assertUnrestricted(
+  { today }: OrgContext,
+  contacts: ParticipantContacts,
+  person: PersonIdentity,
+): void {
+  if (isRestricted(contacts, person, today)) {
+    throw new RefusalError(
+      'contact_restricted',
+      `the contact cannot be added to participant ${contacts.id}`,
+    );
+  }
+}
+
+/** Returns `contacts` with the guardian added or updated, inviting them if their email is new. */
+export async function applyGuardian(
+  context: OrgContext,
+  contacts: ParticipantContacts,
+  input: GuardianInput,
+): Promise<ParticipantContacts> {
+  assertUnrestricted(context, contacts, { ...input, userId: null });
+  const stored = contacts.guardians.find(({ id }) => id === input.id);
+  const hasJoined = stored?.memberStatus === 'active' || stored?.memberStatus === 'suspended';
+  const email = input.email ?? (hasJoined ? stored.email : null);
+  const member =
+    email === null
+      ? undefined
+      : await ensureMembership(context, {
+          email,
+          displayName: input.name,
+          role: 'parent',
+          isLinkedToParticipant: true,
+        });
+  if (member) {
+    assertUnrestricted(context, contacts, { ...member, name: member.displayName });
+  }
+
+  const guardian: Guardianship = {
+    ...input,
+    email,
+    userId: member?.userId ?? null,
+    memberStatus: member?.status ?? null,
+    photoId: member?.photoId ?? (stored?.userId === null ? stored.photoId : null),
+  };
+  if (isDuplicateGuardian(contacts.guardians, guardian)) {
+    throw new RefusalError(
+      'duplicate_guardian',
+      `guardian ${input.id} duplicates another guardian of participant ${contacts.id}`,
+      { name: input.name },
+    );
+  }
+  return { ...contacts, guardians: upsertGuardian(contacts.guardians, guardian) };
+}
+
+/** Returns `contacts` with the emergency contact added or updated. */
+export function applyEmergencyContact(
+  context: OrgContext,
+  contacts: ParticipantContacts,
+  contact: EmergencyContact,
+): ParticipantContacts {
+  assertUnrestricted(context, contacts, { ...contact, userId: null });
+  return {
+    ...contacts,
+    emergencyContacts: upsertEmergencyContact(contacts.emergencyContacts, contact),
+  };
+}

@@ -1,0 +1,63 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
+import { getFullName, type Participant } from '@kinlatch/domain/entities/participant';
+import type { OrgContext } from '../actions/context';
+import { type AuditedChange, recordAudit } from '../audit/record-audit';
+import { saveContacts } from '../contacts/save-contacts';
+
+interface ContactRecord {
+  id: string;
+  name: string;
+}
+
+const CONTACT_LISTS = [
+  { listName: 'guardians', entityType: 'guardian' },
+  { listName: 'emergencyContacts', entityType: 'emergencyContact' },
+  { listName: 'pickupContacts', entityType: 'pickupContact' },
+  { listName: 'restrictions', entityType: 'restriction' },
+] as const;
+
+function listContactChanges(
+  participant: Participant,
+  before: ParticipantContacts | undefined,
+  after: ParticipantContacts,
+): AuditedChange[] {
+  function getSnapshot(records: ContactRecord[], id: string): object | undefined {
+    const record = records.find(candidate => candidate.id === id);
+    return (
+      record && {
+        ...record,
+        participantId: participant.id,
+        participantName: getFullName(participant),
+      }
+    );
+  }
+
+  return CONTACT_LISTS.flatMap(({ listName, entityType }) => {
+    const previous: ContactRecord[] = before?.[listName] ?? [];
+    const current: ContactRecord[] = after[listName];
+    const removed = previous.filter(({ id }) => !current.some(record => record.id === id));
+    return [...current, ...removed].map(({ id, name }) => ({
+      entityType,
+      entityId: id,
+      entityName: name,
+      before: getSnapshot(previous, id),
+      after: getSnapshot(current, id),
+    }));
+  }).filter(change => !isDeepStrictEqual(change.before, change.after));
+}
+
+/** Saves a participant's contacts, with an audit entry for each record that was added, changed or removed. */
+export async function writeContacts(
+  context: OrgContext,
+  participant: Participant,
+  before: ParticipantContacts | undefined,
+  after: ParticipantContacts,
+): Promise<void> {
+  const changes = listContactChanges(participant, before, after);
+  if (before && changes.length === 0) {
+    return;
+  }
+  await saveContacts(context, after);
+  changes.forEach(change => recordAudit(context, change));
+}
