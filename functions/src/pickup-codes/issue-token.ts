@@ -44,6 +44,7 @@ export function issueToken(
     collectorUserId: collector.userId,
     collectorName: collector.name,
     attendanceIds,
+    revokedAttendanceIds: [],
     qrToken,
     pinHash: hashPin(secrets, id, derivePin(secrets, qrToken)),
     tokenHashes: [...(previous?.tokenHashes ?? []), computeHash(qrToken)],
@@ -51,6 +52,7 @@ export function issueToken(
       ? { ...previous.tokenEndReasons, [computeHash(previous.qrToken)]: getEndReason(previous) }
       : {},
     failedTries: 0,
+    releaseCount: 0,
     lockedAt: null,
     issuedAt: now,
     expiresAt: getCodeExpiresAt(now, event, organisation.settings),

@@ -30,10 +30,7 @@ export function listActiveRestrictions(
 }
 
 /** Any one of `userId`, name and phone is a match, so that a new account or number does not evade a restriction. */
-export function matchesRestriction(
-  restriction: PickupRestriction,
-  person: PersonIdentity,
-): boolean {
+export function matchesRestriction(restriction: PersonIdentity, person: PersonIdentity): boolean {
   if (restriction.userId !== null && restriction.userId === person.userId) {
     return true;
   }
@@ -77,8 +74,32 @@ export function getCollectorDenial(
   return collector.validTo !== null && today > collector.validTo ? 'validity_ended' : null;
 }
 
+/** True when `collector` may collect the participant on some date from `firstDate` to `lastDate`. */
+export function isAuthorisedBetween(
+  contacts: ParticipantContacts,
+  collector: Collector,
+  firstDate: string,
+  lastDate: string,
+): boolean {
+  const startsLater = isPickupContact(collector) && collector.validFrom > firstDate;
+  const date = startsLater ? collector.validFrom : firstDate;
+  return date <= lastDate && getCollectorDenial(contacts, collector, date) === null;
+}
+
 export function listCollectors(contacts: ParticipantContacts): Collector[] {
   return [...contacts.guardians, ...contacts.pickupContacts];
+}
+
+/** For an override, which gives only a name: that of a restriction, or of a record that one applies to. */
+export function isRestrictedName(
+  contacts: ParticipantContacts,
+  name: string,
+  today: string,
+): boolean {
+  const records = listCollectors(contacts).filter(collector => isSameName(collector.name, name));
+  return [{ name, phone: null, userId: null }, ...records].some(person =>
+    isRestricted(contacts, person, today),
+  );
 }
 
 export function listAuthorisedCollectors(
