@@ -11,8 +11,9 @@ import { consumeRateLimit, type RateLimit } from '../actions/rate-limit';
 import { recordAudit } from '../audit/record-audit';
 import { getOrCreateUserId } from '../auth/get-or-create-user-id';
 import { createNotifications } from '../notifications/create-notifications';
+import { getMembershipAuditSubject } from './get-membership';
 
-const INVITATION_LIMIT: RateLimit = {
+export const INVITATION_LIMIT: RateLimit = {
   name: 'invitations',
   windows: [{ maxCount: 1000, durationMs: DAY_MS }],
 };
@@ -47,13 +48,7 @@ export function saveMembership(
   after: Membership,
 ): void {
   context.store.set('memberships', after);
-  recordAudit(context, {
-    entityType: 'membership',
-    entityId: after.userId,
-    entityName: after.displayName,
-    before,
-    after,
-  });
+  recordAudit(context, { ...getMembershipAuditSubject(after), before, after });
 }
 
 /** Returns the membership of `invitee.email`, inviting them if they have none. An existing role is never lowered. */

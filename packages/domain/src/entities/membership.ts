@@ -5,7 +5,10 @@ export type Role = (typeof ALL_ROLES)[number];
 export const ADMIN_ROLES: readonly Role[] = ['admin'];
 export const STAFF_ROLES: readonly Role[] = ['admin', 'volunteer'];
 
-export type MembershipStatus = 'invited' | 'active' | 'suspended';
+export const MEMBERSHIP_STATUSES = ['active', 'invited', 'suspended'] as const;
+export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
+
+export const MAX_PHONE_SUFFIX_TRIES = 5;
 
 export interface Membership extends TenantEntity {
   userId: string;
@@ -31,6 +34,14 @@ export function getMembershipId(orgId: string, userId: string): string {
 
 export function isStaffRole(role: Role): boolean {
   return STAFF_ROLES.includes(role);
+}
+
+export function isActiveStaff({ role, status }: Membership): boolean {
+  return status === 'active' && isStaffRole(role);
+}
+
+export function isInvitationLocked({ status, failedPhoneTries }: Membership): boolean {
+  return status === 'invited' && failedPhoneTries >= MAX_PHONE_SUFFIX_TRIES;
 }
 
 /** ALL_ROLES is ordered from most to least privileged. */
