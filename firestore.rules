@@ -37,7 +37,7 @@ service cloud.firestore {
           && preferences.notifyDuty is bool
           && preferences.notifyPickup is bool
           && preferences.notifyGeneral is bool
-          && preferences.isLocationEnabled is bool;
+          && preferences.usesGeofence is bool;
       }
 
       allow get: if isUser(userId);

@@ -63,16 +63,20 @@ function bundleApp(platform: MobilePlatform): void {
   const outputDirectory = `build/${platform}`;
   const bundlePath = `${outputDirectory}/index.bundle`;
   mkdirSync(outputDirectory, { recursive: true });
-  execFileSync('node_modules/.bin/react-native', [
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--minify=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=${outputDirectory}`,
-  ]);
+  execFileSync(
+    'node_modules/.bin/react-native',
+    [
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      '--minify=false',
+      '--entry-file=index.js',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${outputDirectory}`,
+    ],
+    { stdio: ['ignore', 'ignore', 'inherit'] },
+  );
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { DEV_PROJECT_ID } from '../settings';
+import { saveIndexReport } from '../stack/index-check';
 import { connectEmulatorAdmin, DEV_SECRETS, getEmulatorProjectUrl } from './emulator-admin';
 import { FakeClock } from './fake-clock';
 import { FakeMailer } from './fake-mailer';
@@ -36,6 +37,7 @@ export async function destroyIsolatedBackend({
   firestore,
 }: IsolatedBackend): Promise<void> {
   await firestore.terminate();
+  await saveIndexReport(projectId);
   await fetch(`${getEmulatorProjectUrl(projectId)}/databases/(default)/documents`, {
     method: 'DELETE',
   });

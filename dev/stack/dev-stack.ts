@@ -1,25 +1,19 @@
 import { createDevDependencies } from '../backend/dev-dependencies';
 import { seedDemoData } from '../seed/seed-demo-data';
-import { DEV_HOST, DEV_PORTS } from '../settings';
+import { DEV_PORTS } from '../settings';
 import { ensureDataEmulators, requireEmulatorPrograms, startAllEmulators } from './emulators';
 import { startMailInbox } from './mail-inbox';
 import { startMetro } from './metro';
+import { startNotificationListener } from './notification-listener';
 import { requireFreePorts } from './processes';
 import { startScheduleTimer } from './schedule-timer';
 import { isDevStackRunning } from './stack-status';
 
-async function setTriggersEnabled(isEnabled: boolean): Promise<void> {
-  const operation = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
-  await fetch(`http://${DEV_HOST}:${DEV_PORTS.hub}/functions/${operation}`, { method: 'PUT' });
-}
-
 async function startBackend(): Promise<void> {
   await startAllEmulators();
   const dependencies = createDevDependencies();
-  // The Functions emulator would start a process for each seeded notification.
-  await setTriggersEnabled(false);
   await seedDemoData(dependencies, Intl.DateTimeFormat().resolvedOptions().timeZone);
-  await setTriggersEnabled(true);
+  startNotificationListener(dependencies);
   startScheduleTimer(dependencies);
 }
 

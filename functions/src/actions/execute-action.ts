@@ -3,7 +3,7 @@ import type { Contract } from '@kinlatch/domain/contracts/contract';
 import { getMembershipId, type Role } from '@kinlatch/domain/entities/membership';
 import type { Dependencies } from '../dependencies';
 import { createReadStore, type DocumentStore } from '../store/document-store';
-import { type AccountContext, type ActionContext, createOrgContext } from './context';
+import { type AccountContext, type ActionContext, createOrgContext, type Handler } from './context';
 import { handlers } from './handler-table';
 import { parseInput } from './parse-input';
 import { RefusalError } from './refusal-error';
@@ -13,6 +13,7 @@ import { runMutation } from './run-mutation';
 interface UntypedHandler {
   (context: AccountContext, input: unknown): unknown;
   prefetch?: (store: DocumentStore, input: unknown) => Promise<unknown>;
+  afterCommit?: Handler<Contract>['afterCommit'];
 }
 
 async function authoriseMember(
@@ -75,9 +76,12 @@ export async function executeAction(
     return (await handler(memberContext, input)) ?? null;
   }
 
-  return contract.kind === 'query'
-    ? runHandler(createReadStore(dependencies.firestore, orgId), userId)
-    : runMutation(dependencies, { ...request, userId, contract }, store =>
-        runHandler(store, userId),
-      );
+  if (contract.kind === 'query') {
+    return runHandler(createReadStore(dependencies.firestore, orgId), userId);
+  }
+  const output = await runMutation(dependencies, { ...request, userId, contract }, store =>
+    runHandler(store, userId),
+  );
+  await handler.afterCommit?.(dependencies, userId);
+  return output;
 }

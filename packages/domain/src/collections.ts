@@ -3,8 +3,13 @@ import type { Attendance, Presence } from './entities/attendance';
 import type { AuditEntry } from './entities/audit-entry';
 import type { ParticipantContacts } from './entities/contacts';
 import type { OrgEvent } from './entities/event';
+import type { FamilyCollections } from './entities/family';
 import type { Membership } from './entities/membership';
-import type { RegisteredDevice, UserNotification } from './entities/notification';
+import type {
+  AnnouncementBatch,
+  RegisteredDevice,
+  UserNotification,
+} from './entities/notification';
 import type { Organisation } from './entities/organisation';
 import type { EncryptedMedicalNotes, Group, Participant } from './entities/participant';
 import type { Photo } from './entities/photo';
@@ -15,7 +20,8 @@ import type { User } from './entities/user';
 import type { VolunteerCollections } from './entities/volunteers';
 
 /** Maps each Firestore collection to the type of its documents. */
-export interface Collections extends PickupCollections, VolunteerCollections, ReportCollections {
+export interface Collections
+  extends FamilyCollections, PickupCollections, VolunteerCollections, ReportCollections {
   organisations: Organisation;
   users: User;
   memberships: Membership;
@@ -32,6 +38,7 @@ export interface Collections extends PickupCollections, VolunteerCollections, Re
   photos: Photo;
   alerts: OrgAlert;
   notifications: UserNotification;
+  announcementBatches: AnnouncementBatch;
   devices: RegisteredDevice;
   auditEntries: AuditEntry;
 }

@@ -3,6 +3,10 @@ const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   /** Sun */
   weekday: { weekday: 'short' },
+  /** Sunday */
+  longWeekday: { weekday: 'long' },
+  /** January 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
   /** Jan */
   month: { month: 'short' },
   /** 10 */

@@ -6,6 +6,7 @@ import members from './en/members.json';
 import notifications from './en/notifications.json';
 import participants from './en/participants.json';
 import pickup from './en/pickup.json';
+import reports from './en/reports.json';
 import volunteers from './en/volunteers.json';
 
 export const en = {
@@ -17,5 +18,6 @@ export const en = {
   notifications,
   participants,
   pickup,
+  reports,
   volunteers,
 };

@@ -6,6 +6,7 @@ import members from './es/members.json';
 import notifications from './es/notifications.json';
 import participants from './es/participants.json';
 import pickup from './es/pickup.json';
+import reports from './es/reports.json';
 import volunteers from './es/volunteers.json';
 
 export const es = {
@@ -17,5 +18,6 @@ export const es = {
   notifications,
   participants,
   pickup,
+  reports,
   volunteers,
 };

@@ -9,7 +9,7 @@ export interface UserPreferences {
   notifyPickup: boolean;
   notifyGeneral: boolean;
   /** True while the user has opted in and the phone grants location permission. */
-  isLocationEnabled: boolean;
+  usesGeofence: boolean;
 }
 
 export const DEFAULT_PREFERENCES: UserPreferences = {
@@ -18,7 +18,7 @@ export const DEFAULT_PREFERENCES: UserPreferences = {
   notifyDuty: true,
   notifyPickup: true,
   notifyGeneral: true,
-  isLocationEnabled: false,
+  usesGeofence: false,
 };
 
 export interface User {
