@@ -23,9 +23,13 @@ export function normaliseText(text: string): string {
     .trim();
 }
 
+/** Equal for two spellings of one name. */
+export function getNameKey(name: string): string {
+  return normaliseText(name).replace(/ /g, '');
+}
+
 export function isSameName(first: string, second: string): boolean {
-  const getKey = (name: string): string => normaliseText(name).replace(/ /g, '');
-  return getKey(first) === getKey(second);
+  return getNameKey(first) === getNameKey(second);
 }
 
 function getConjunction(language: Language, nextWord: string): string {

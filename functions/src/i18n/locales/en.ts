@@ -2,6 +2,7 @@ import attendance from './en/attendance.json';
 import common from './en/common.json';
 import events from './en/events.json';
 import family from './en/family.json';
+import imports from './en/imports.json';
 import members from './en/members.json';
 import notifications from './en/notifications.json';
 import participants from './en/participants.json';
@@ -14,6 +15,7 @@ export const en = {
   common,
   events,
   family,
+  imports,
   members,
   notifications,
   participants,

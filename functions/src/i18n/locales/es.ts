@@ -2,6 +2,7 @@ import attendance from './es/attendance.json';
 import common from './es/common.json';
 import events from './es/events.json';
 import family from './es/family.json';
+import imports from './es/imports.json';
 import members from './es/members.json';
 import notifications from './es/notifications.json';
 import participants from './es/participants.json';
@@ -14,6 +15,7 @@ export const es = {
   common,
   events,
   family,
+  imports,
   members,
   notifications,
   participants,
