@@ -3,5 +3,6 @@ import { createDevDependencies } from '../backend/dev-dependencies';
 
 const dependencies = createDevDependencies();
 
-// The emulator never fires schedules, so dev/stack/schedule-timer.ts runs the jobs.
+// The jobs and the notification trigger run in the dev stack's own process:
+// see dev/stack/schedule-timer.ts and dev/stack/notification-listener.ts.
 export const { requestCode, verifyCode, executeAction } = createFunctions(() => dependencies);

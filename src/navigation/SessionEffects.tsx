@@ -3,6 +3,7 @@ import { useFamilySync } from '../hooks/useFamilySync';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useQueueSync } from '../hooks/useQueueSync';
 import { useRosterSync } from '../hooks/useRoster';
+import { useNotificationTaps } from './useNotificationTaps';
 
 /** Background work that runs while an organisation is open. */
 export function SessionEffects(): null {
@@ -11,5 +12,6 @@ export function SessionEffects(): null {
   useQueueSync();
   useFamilySync();
   useNotificationSync();
+  useNotificationTaps();
   return null;
 }

@@ -1,3 +1,5 @@
 export type InboxRoutes = {
   Inbox: undefined;
+  Announcement: { announcementId: string };
+  NewAnnouncement: undefined;
 };

@@ -11,7 +11,13 @@ export interface NotificationText {
   body: string;
 }
 
-/** The specification's Notification. `title` and `body` are English. */
+export interface AnnouncementSender {
+  name: string;
+  /** Set only on an urgent announcement, so that recipients can call or text back. */
+  phone: string | null;
+}
+
+/** An inbox item. `title` and `body` are English, or an announcement's own words. */
 export interface UserNotification extends TenantEntity, NotificationText {
   userId: string;
   kind: NotificationKind;
@@ -20,6 +26,7 @@ export interface UserNotification extends TenantEntity, NotificationText {
   refId: string;
   /** Urgent notifications are also sent by email. */
   isUrgent: boolean;
+  sender: AnnouncementSender | null;
   sentAt: number;
   readAt: number | null;
   /** When the next delivery attempt is due. Null once delivered or abandoned. */
@@ -27,10 +34,26 @@ export interface UserNotification extends TenantEntity, NotificationText {
   deliveryAttemptCount: number;
 }
 
+export interface Announcement extends NotificationText {
+  id: string;
+  isUrgent: boolean;
+  sender: AnnouncementSender;
+}
+
+/** Recipients of an announcement whose notifications are not written yet. */
+export interface AnnouncementBatch extends TenantEntity {
+  announcement: Announcement;
+  userIds: string[];
+}
+
 export interface RegisteredDevice extends TenantEntity {
   userId: string;
   deviceId: string;
   registeredAt: number;
+}
+
+export function getNotificationId(idPrefix: string, userId: string): string {
+  return `${idPrefix}_${userId}`;
 }
 
 export function getNotificationText(

@@ -1,0 +1,71 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { useOwnChildren } from '../../hooks/useOwnChildren';
+import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { getErrorText } from '../../i18n/error-text';
+import { useTranslation } from '../../i18n/use-translation';
+import type { NotificationTarget } from '../../services/device/notification-service';
+import { fetchDocument } from '../../services/firebase/firestore-access';
+import { captureResult } from '../../services/firebase/request-error';
+import { getAlertRoute } from '../home/alert-route';
+
+/** Returns a function that opens what a notification of the open organisation refers to. */
+export function useOpenTarget(): (target: NotificationTarget) => Promise<void> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { firestore } = useServices().firebase;
+  const { orgId, isStaff, membership } = useSession();
+  const ownChildren = useOwnChildren().data;
+
+  /** Where a family member goes for a subject whose screen is for staff. */
+  function openChildrenTab(): void {
+    navigation.navigate('Tabs', { screen: 'ChildrenTab' }, { pop: true });
+  }
+
+  function openParticipant(participantId: string): void {
+    const isGuardian =
+      ownChildren?.some(({ id }) => id === participantId) ?? membership.role === 'parent';
+    return isStaff || isGuardian
+      ? navigation.navigate('ParticipantDetail', { participantId })
+      : openChildrenTab();
+  }
+
+  async function openAlert(alertId: string): Promise<void> {
+    const result = await captureResult(fetchDocument(firestore, orgId, 'alerts', alertId));
+    if (!result.isSuccess) {
+      showToast({ message: getErrorText(t, result.error), isError: true });
+      return;
+    }
+    const alert = result.output;
+    if (alert?.status === 'open') {
+      const { name, params } = getAlertRoute(alert);
+      navigation.dispatch(CommonActions.navigate(name, params));
+      return;
+    }
+    showToast({ message: t('inbox.alertResolved') });
+    if (alert) {
+      openParticipant(alert.participantId);
+    }
+  }
+
+  return async ({ refType, refId }) => {
+    switch (refType) {
+      case 'participant':
+        return openParticipant(refId);
+      case 'event':
+        return isStaff ? navigation.navigate('EventDetail', { eventId: refId }) : openChildrenTab();
+      case 'duty':
+        return isStaff ? navigation.navigate('DutyDetail', { dutyId: refId }) : openChildrenTab();
+      case 'alert':
+        return isStaff ? openAlert(refId) : openChildrenTab();
+      case 'announcement':
+        return navigation.navigate('Announcement', { announcementId: refId });
+      case 'pickupCode':
+        return navigation.navigate('Pass');
+      case 'invitation':
+        return navigation.navigate('OrgPicker');
+    }
+  };
+}

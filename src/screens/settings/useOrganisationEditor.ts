@@ -1,0 +1,42 @@
+import type { ActionInput } from '@kinlatch/domain/actions';
+import { useState } from 'react';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { useAction } from '../../hooks/useAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../i18n/use-translation';
+import type { RequestError } from '../../services/firebase/request-error';
+
+type OrganisationChange = ActionInput<'updateOrganisation'>;
+
+interface OrganisationEditor {
+  saveChange: (change: OrganisationChange) => Promise<void>;
+  retryChange: () => Promise<void>;
+  error: RequestError | undefined;
+  getRowState: (name: keyof OrganisationChange) => { isBusy: boolean; isDisabled: boolean };
+}
+
+/** Saves one setting at a time, and keeps a failed change for a retry. */
+export function useOrganisationEditor(): OrganisationEditor {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const { run, isRunning, error } = useAction('updateOrganisation');
+  const [latestChange, setLatestChange] = useState<OrganisationChange>({});
+
+  async function saveChange(change: OrganisationChange): Promise<void> {
+    setLatestChange(change);
+    if ((await run(change)).isSuccess) {
+      showToast({ message: t('settings.saved') });
+    }
+  }
+
+  return {
+    saveChange,
+    retryChange: () => saveChange(latestChange),
+    error,
+    getRowState: name => ({
+      isBusy: isRunning && name in latestChange,
+      isDisabled: isRunning || !isOnline,
+    }),
+  };
+}
