@@ -2,6 +2,8 @@ import type { CollectorRecord, ParticipantContacts } from '@kinlatch/domain/enti
 import type { OrgContext } from '../actions/context';
 import { saveContacts } from './save-contacts';
 
+type RecordChanges = Partial<CollectorRecord>;
+
 /** The contacts of every participant for whom `userId` is a guardian or a pickup contact. */
 export function listLinkedContacts(
   context: OrgContext,
@@ -16,10 +18,11 @@ export function listLinkedContacts(
 export async function updateLinkedContacts(
   context: OrgContext,
   userId: string,
-  changes: Partial<CollectorRecord>,
+  changes: RecordChanges | ((record: CollectorRecord) => RecordChanges),
 ): Promise<void> {
+  const getChanges = typeof changes === 'function' ? changes : (): RecordChanges => changes;
   const applyChanges = <Item extends CollectorRecord>(record: Item): Item =>
-    record.userId === userId ? { ...record, ...changes } : record;
+    record.userId === userId ? { ...record, ...getChanges(record) } : record;
   for (const contacts of await listLinkedContacts(context, userId)) {
     await saveContacts(context, {
       ...contacts,
