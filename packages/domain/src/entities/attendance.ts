@@ -15,7 +15,7 @@ export interface Visit {
   checkInMethod: CheckInMethod | null;
   /** Server time at which the check-in was stored. */
   syncedAt: number | null;
-  /** Set when a staff member other than `checkedInBy` has seen the participant. */
+  /** Who confirmed the arrival, or also checked the participant in. */
   confirmedBy: string | null;
   checkedOutAt: number | null;
   /** A guardian's `userId`, else the id of the collector's record. Null for an override. */
@@ -25,6 +25,12 @@ export interface Visit {
   releasedByName: string | null;
   releaseMethod: ReleaseMethod | null;
   overrideReason: string | null;
+}
+
+export interface StationCheckIn {
+  checkedInAt: number;
+  checkedInBy: string;
+  checkedInByName: string;
 }
 
 export const EMPTY_VISIT: Visit = {

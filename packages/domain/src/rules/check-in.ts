@@ -1,10 +1,13 @@
-import type { CheckInReasonCode } from '../contracts/attendance';
-import type { Attendance } from '../entities/attendance';
+import type { CheckInReasonCode, UndoReasonCode } from '../contracts/attendance';
+import { type Attendance, getLatestVisit, type Visit } from '../entities/attendance';
 import type { ParticipantContacts } from '../entities/contacts';
 import type { OrgEvent } from '../entities/event';
 import type { OrganisationSettings } from '../entities/organisation';
 import type { Participant } from '../entities/participant';
+import { MINUTE_MS } from '../time';
 import { isCheckInOpen } from './event-schedule';
+
+export const UNDO_WINDOW_MS = 5 * MINUTE_MS;
 
 export interface CheckInAttempt {
   event: OrgEvent;
@@ -16,14 +19,17 @@ export interface CheckInAttempt {
 }
 
 /** A check-in dated before the latest release belongs to a visit that is already recorded. */
-function isDuplicate({ attendance, checkedInAt }: CheckInAttempt): boolean {
+export function isDuplicateCheckIn(
+  attendance: Attendance | undefined,
+  checkedInAt: number,
+): boolean {
   return attendance?.status === 'checked_in' || checkedInAt < (attendance?.checkedOutAt ?? 0);
 }
 
 /** The rule that both the station and the server apply. Returns null when the check-in is allowed. */
 export function getCheckInRefusal(attempt: CheckInAttempt): CheckInReasonCode | null {
-  const { event, settings, participant, contacts, checkedInAt } = attempt;
-  if (isDuplicate(attempt)) {
+  const { event, settings, participant, contacts, attendance, checkedInAt } = attempt;
+  if (isDuplicateCheckIn(attendance, checkedInAt)) {
     return 'already_checked_in';
   }
   if (participant.archivedAt !== null && participant.archivedAt <= checkedInAt) {
@@ -36,4 +42,49 @@ export function getCheckInRefusal(attempt: CheckInAttempt): CheckInReasonCode | 
     return 'missing_guardian';
   }
   return contacts.emergencyContacts.length === 0 ? 'missing_emergency_contact' : null;
+}
+
+/** The visits that precede a new check-in on `attendance`. */
+export function listFinishedVisits(attendance: Attendance | undefined): Visit[] {
+  return attendance?.status === 'checked_out'
+    ? [...attendance.earlierVisits, getLatestVisit(attendance)]
+    : [];
+}
+
+/** The window counts from `syncedAt`, so that an undo which is queued behind its check-in still applies. */
+export function getUndoRefusal(
+  attendance: Attendance,
+  userId: string,
+  now: number,
+): UndoReasonCode | null {
+  const { status, checkedInBy, confirmedBy, syncedAt, checkedInAt } = attendance;
+  if (status !== 'checked_in') {
+    return 'not_checked_in';
+  }
+  if (checkedInBy !== userId || (confirmedBy ?? userId) !== userId) {
+    return 'undo_confirmed';
+  }
+  return now - (syncedAt ?? checkedInAt ?? 0) > UNDO_WINDOW_MS ? 'undo_expired' : null;
+}
+
+/** Returns `attendance` as it was before its latest check-in, or undefined when that was the first. */
+export function removeLatestVisit(attendance: Attendance): Attendance | undefined {
+  const [previousVisit] = attendance.earlierVisits.slice(-1);
+  return (
+    previousVisit && {
+      ...attendance,
+      ...previousVisit,
+      status: 'checked_out',
+      earlierVisits: attendance.earlierVisits.slice(0, -1),
+    }
+  );
+}
+
+/** True for a manual self check-in until a staff member confirms the arrival. */
+export function isArrivalUnconfirmed(attendance: Attendance | undefined): boolean {
+  return (
+    attendance?.status === 'checked_in' &&
+    attendance.checkInMethod === 'manual' &&
+    attendance.confirmedBy === null
+  );
 }

@@ -1,0 +1,135 @@
+import type { OrgEvent } from '@kinlatch/domain/entities/event';
+import { isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
+import type { SiblingGroup } from '@kinlatch/domain/rules/siblings';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ChipRow } from '../../components/inputs/Chip';
+import { SearchField } from '../../components/inputs/SearchField';
+import { VirtualList } from '../../components/lists/VirtualList';
+import { useGroupFilter } from '../../hooks/useGroupFilter';
+import { useGroupNameFormatter } from '../../hooks/useGroups';
+import { useToday } from '../../hooks/useNow';
+import type { Roster } from '../../hooks/useRoster';
+import { useTranslation } from '../../i18n/use-translation';
+import { CheckInSheet } from './CheckInSheet';
+import { ChildSheet } from './ChildSheet';
+import { DeskPassBanner } from './DeskPassBanner';
+import { FamilyCard } from './FamilyCard';
+import { GroupChips } from './GroupChips';
+import { useEventRoster } from './useEventRoster';
+import { useFamilies } from './useFamilies';
+import { useIsCheckInOpen } from './useIsCheckInOpen';
+import { useStationFlow } from './useStationFlow';
+import { WindowBanner } from './WindowBanner';
+
+interface StationListProps {
+  event: OrgEvent;
+  roster: Roster;
+  onFirstVisit: () => void;
+}
+
+export function StationList({ event, roster, onFirstVisit }: StationListProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isCheckInOpen = useIsCheckInOpen(event);
+  const formatGroupNames = useGroupNameFormatter();
+  const eventRoster = useEventRoster(event);
+  const flow = useStationFlow(roster, eventRoster);
+  const [groupId, setGroupId] = useGroupFilter();
+  const [openChildId, setOpenChildId] = useState<string | null>(null);
+  const families = useFamilies(roster, { event, query: flow.query, groupId });
+  const expectedCount = useMemo(
+    () => roster.participants.filter(participant => isExpectedAtEvent(participant, event)).length,
+    [roster.participants, event],
+  );
+  const [openChild] = eventRoster.listEntries(openChildId === null ? [] : [openChildId]);
+  const isSearching = flow.query.trim() !== '';
+
+  function renderFamily({ participants }: SiblingGroup): ReactElement {
+    const family = participants.map(eventRoster.getEntry);
+    return (
+      <FamilyCard
+        event={event}
+        entries={family}
+        today={today}
+        isCheckInOpen={isCheckInOpen}
+        formatGroupNames={formatGroupNames}
+        onCheckIn={arriving => flow.startCheckIn(family, arriving)}
+        onOpenChild={entry =>
+          entry.attendance?.status === 'checked_in'
+            ? setOpenChildId(entry.id)
+            : flow.openDraft(family, [entry])
+        }
+      />
+    );
+  }
+
+  const allGroupsAction = {
+    label: t('checkIn.station.searchAllGroups'),
+    onPress: () => setGroupId(null),
+  };
+
+  return (
+    <>
+      <WindowBanner event={event} />
+      <SearchField
+        placeholder={t('checkIn.station.searchPlaceholder')}
+        value={flow.query}
+        onChangeText={flow.changeQuery}
+      />
+      {eventRoster.groups.length > 0 && (
+        <ChipRow>
+          <GroupChips
+            allLabel={t('checkIn.station.allGroups', { count: expectedCount })}
+            groups={eventRoster.groups}
+            groupId={groupId}
+            onChange={setGroupId}
+          />
+        </ChipRow>
+      )}
+      {!isSearching && (
+        <DeskPassBanner entries={eventRoster.listEntries(flow.latestParticipantIds)} />
+      )}
+      <VirtualList
+        // A new key starts a search or another group at the top.
+        key={`${isSearching}/${groupId}`}
+        appearance="separate"
+        items={families}
+        renderItem={renderFamily}
+        getItemType={({ participants }) => participants.length}
+        empty={
+          <EmptyState
+            illustration={isSearching ? 'search' : 'children'}
+            title={t(isSearching ? 'common.noResults.title' : 'checkIn.station.empty.title')}
+            message={t(isSearching ? 'checkIn.station.noMatches' : 'checkIn.station.empty.message')}
+            action={groupId === null ? undefined : allGroupsAction}
+          />
+        }
+        footer={
+          <Button
+            variant="plain"
+            isCompact
+            icon={UserPlus}
+            label={t('checkIn.firstVisit.link')}
+            onPress={onFirstVisit}
+          />
+        }
+      />
+      {flow.draft && (
+        <CheckInSheet
+          key={flow.draft.participantIds.join()}
+          roster={eventRoster}
+          draft={flow.draft}
+          getRefusal={flow.getRefusal}
+          onConfirm={flow.finishCheckIn}
+          onClose={flow.closeDraft}
+        />
+      )}
+      {openChild && (
+        <ChildSheet eventId={event.id} entry={openChild} onClose={() => setOpenChildId(null)} />
+      )}
+    </>
+  );
+}

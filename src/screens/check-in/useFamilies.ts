@@ -1,0 +1,42 @@
+import type { OrgEvent } from '@kinlatch/domain/entities/event';
+import { isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
+import {
+  groupSiblings,
+  listSiblingGroups,
+  type SiblingGroup,
+} from '@kinlatch/domain/rules/siblings';
+import { useMemo } from 'react';
+import type { Roster } from '../../hooks/useRoster';
+import { useRosterSearch } from '../../hooks/useRosterSearch';
+
+interface FamilyFilter {
+  event: OrgEvent;
+  query: string;
+  groupId: string | null;
+}
+
+/** The station's list. Without a search or a group, it holds only the participants expected at the event. */
+export function useFamilies(
+  { participants, contactsById }: Roster,
+  { event, query, groupId }: FamilyFilter,
+): SiblingGroup[] {
+  const matches = useRosterSearch(query);
+  const isSearching = query.trim() !== '';
+  const siblingGroups = useMemo(
+    () =>
+      groupSiblings(
+        participants.filter(({ archived }) => !archived),
+        contactsById,
+      ),
+    [participants, contactsById],
+  );
+  return useMemo(
+    () =>
+      listSiblingGroups(matches, siblingGroups, participant =>
+        groupId === null
+          ? isSearching || isExpectedAtEvent(participant, event)
+          : participant.groupIds.includes(groupId),
+      ),
+    [matches, siblingGroups, groupId, isSearching, event],
+  );
+}
