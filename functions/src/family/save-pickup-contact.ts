@@ -1,0 +1,158 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ParsedInput } from '@kinlatch/domain/actions';
+import type { PickupContact } from '@kinlatch/domain/entities/contacts';
+import type { Membership } from '@kinlatch/domain/entities/membership';
+import { isPresent } from '@kinlatch/domain/lists';
+import { isRestricted, type PersonIdentity } from '@kinlatch/domain/rules/collectors';
+import type { PhotoChange } from '@kinlatch/domain/schemas/fields';
+import { isSameName } from '@kinlatch/domain/text';
+import { DAY_MS } from '@kinlatch/domain/time';
+import type { ActionContext } from '../actions/context';
+import { consumeRateLimit, type RateLimit } from '../actions/rate-limit';
+import { RefusalError } from '../actions/refusal-error';
+import { listPresentEventIds } from '../attendance/presence';
+import type { ParticipantRecord } from '../contacts/participant-access';
+import { ensureMembership } from '../members/ensure-membership';
+import { applyPhotoChange } from '../photos/apply-photo-change';
+import { loadCollectorCodes } from '../pickup-codes/code-coverage';
+import { issueToken } from '../pickup-codes/issue-token';
+import {
+  applyContactChanges,
+  type ContactChange,
+  findPickupContact,
+  getEditableRecords,
+  listRemovals,
+} from './contact-changes';
+
+type Input = ParsedInput<'savePickupContact'>;
+
+/** Keeps one guardian from exhausting the organisation's daily invitations. */
+const GUARDIAN_INVITATION_LIMIT: RateLimit = {
+  name: 'contactInvitations',
+  windows: [{ maxCount: 20, durationMs: DAY_MS }],
+};
+
+async function linkMember(
+  context: ActionContext,
+  { email, name }: Input,
+  storedContacts: readonly PickupContact[],
+): Promise<Membership | null> {
+  if (email === null) {
+    return null;
+  }
+  const { membership } = context;
+  if (membership.role !== 'admin' && !storedContacts.some(contact => contact.email === email)) {
+    await consumeRateLimit(context, GUARDIAN_INVITATION_LIMIT, membership.id);
+  }
+  return ensureMembership(context, {
+    email,
+    displayName: name,
+    role: 'pickup_contact',
+    isLinkedToParticipant: true,
+  });
+}
+
+function assertUnrestricted(
+  { today }: ActionContext,
+  { contacts }: ParticipantRecord,
+  { id, name, phone }: Input,
+  member: Membership | null,
+): void {
+  if (
+    isRestricted(contacts, { name, phone, userId: null }, today) ||
+    (member && isRestricted(contacts, { ...member, name: member.displayName }, today))
+  ) {
+    throw new RefusalError(
+      'contact_restricted',
+      `pickup contact ${id} cannot be saved for participant ${contacts.id}`,
+    );
+  }
+}
+
+/** A photo belongs to one participant, so a sibling who gains an existing contact gets a copy. */
+async function getPhotoCopy(
+  { store }: ActionContext,
+  storedContacts: readonly PickupContact[],
+): Promise<PhotoChange> {
+  const photoId = storedContacts.map(contact => contact.photoId).find(isPresent);
+  const photo = photoId === undefined ? undefined : await store.get('photos', photoId);
+  return photo ? { kind: 'replace', jpegBase64: photo.jpegBase64 } : null;
+}
+
+function isSamePerson(first: PersonIdentity, second: PersonIdentity): boolean {
+  return (
+    first.userId === second.userId &&
+    first.phone === second.phone &&
+    isSameName(first.name, second.name)
+  );
+}
+
+/** Whoever changes who may collect, or when, becomes `addedBy`: restricting them later deactivates the contact. */
+function getAddedBy(previous: PickupContact | undefined, contact: PickupContact): string {
+  const isSameAuthorisation =
+    previous?.active &&
+    isSamePerson(previous, contact) &&
+    previous.validFrom === contact.validFrom &&
+    previous.validTo === contact.validTo;
+  return isSameAuthorisation ? previous.addedBy : contact.addedBy;
+}
+
+/** A linked contact keeps their `collectorId` under a new name or phone, so their token is replaced explicitly. */
+async function replaceLinkedTokens(context: ActionContext, change: ContactChange): Promise<void> {
+  const { contact, previous, participant } = change;
+  if (!previous?.userId || previous.userId !== contact.userId || isSamePerson(previous, contact)) {
+    return;
+  }
+  const contacts = await context.store.getOrRefuse('participantContacts', participant.id);
+  const eventIds = await listPresentEventIds(context, participant.id);
+  for (const event of await context.store.getMany('events', eventIds)) {
+    const codes = await loadCollectorCodes(context, event.id, contacts);
+    const held = codes.find(({ collectorId }) => collectorId === contact.userId);
+    if (held?.isAuthorised && held.code) {
+      const { attendanceIds } = held.code;
+      issueToken(context, { ...held, event, attendanceIds, previous: held.code });
+    }
+  }
+}
+
+export async function savePickupContact(context: ActionContext, input: Input): Promise<void> {
+  const { participantId, otherParticipantIds, removedParticipantIds, photo, ...details } = input;
+  const savedIds = [participantId, ...(otherParticipantIds ?? [])];
+  const removedIds = (removedParticipantIds ?? []).filter(id => !savedIds.includes(id));
+  const [records, removedRecords] = await Promise.all([
+    getEditableRecords(context, savedIds),
+    getEditableRecords(context, removedIds),
+  ]);
+  const storedContacts = [...records, ...removedRecords]
+    .map(record => findPickupContact(record, input.id))
+    .filter(isPresent);
+  const member = await linkMember(context, input, storedContacts);
+
+  const changes: ContactChange[] = [];
+  for (const record of records) {
+    assertUnrestricted(context, record, input, member);
+    const previous = findPickupContact(record, input.id);
+    const submitted: PickupContact = {
+      ...details,
+      userId: member?.userId ?? null,
+      memberStatus: member?.status ?? null,
+      active: true,
+      addedBy: context.userId,
+      photoId: await applyPhotoChange(
+        context,
+        { subjectType: 'contact', subjectId: record.participant.id },
+        previous?.photoId ?? null,
+        photo ?? (previous ? null : await getPhotoCopy(context, storedContacts)),
+      ),
+    };
+    const contact = { ...submitted, addedBy: getAddedBy(previous, submitted) };
+    if (!isDeepStrictEqual(contact, previous)) {
+      changes.push({ ...record, kind: previous ? 'changed' : 'added', contact, previous });
+    }
+  }
+
+  await applyContactChanges(context, [...changes, ...listRemovals(removedRecords, input.id)]);
+  for (const change of changes) {
+    await replaceLinkedTokens(context, change);
+  }
+}

@@ -1,0 +1,82 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { Card } from '../../components/lists/Card';
+import { useFamily } from '../../hooks/useFamily';
+import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/use-translation';
+import type { ScreenProps } from '../../types/navigation';
+import { QueryView } from '../shared/QueryView';
+import { CheckInTicket } from './CheckInTicket';
+import { IconNote } from './IconNote';
+import { PassFrame } from './PassFrame';
+import { PassMenu } from './PassMenu';
+import { PassTicket } from './PassTicket';
+import { TicketSkeleton } from './TicketSkeleton';
+
+export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactElement {
+  const { t } = useTranslation();
+  const { photoId } = useSession().membership;
+  const familyQuery = useFamily();
+  const { passes = [], contactPasses = [], children = [] } = familyQuery.data ?? {};
+  const { passId, showsCheckInCode } = route.params ?? {};
+  const pass = showsCheckInCode ? undefined : (passes.find(({ id }) => id === passId) ?? passes[0]);
+  const ownChildren = children.filter(({ isGuardian }) => isGuardian);
+  const isParent = ownChildren.length > 0;
+
+  if (pass) {
+    const menu = isParent && (
+      <PassMenu
+        pass={pass}
+        contactPasses={contactPasses.filter(({ eventId }) => eventId === pass.eventId)}
+        onShowCheckInCode={() => navigation.setParams({ showsCheckInCode: true })}
+      />
+    );
+    return (
+      <PassFrame title={t('family.pass.title')} headerRight={menu} showsQrCode>
+        {passes.length > 1 && (
+          <SegmentedControl
+            options={passes.map(({ id, eventName }) => ({ value: id, label: eventName }))}
+            value={pass.id}
+            onChange={id => navigation.setParams({ passId: id })}
+          />
+        )}
+        <PassTicket pass={{ ...pass, collectorPhotoId: photoId }} />
+        <IconNote icon={WifiOff} text={t('family.pass.saved')} color="white" isCentred />
+      </PassFrame>
+    );
+  }
+
+  if (isParent) {
+    return (
+      <PassFrame title={t('family.code.title')} showsQrCode>
+        <CheckInTicket ownChildren={ownChildren} />
+        {passes.length > 0 && (
+          <Button
+            label={t('family.pass.show')}
+            variant="tinted"
+            onPress={() => navigation.setParams({ showsCheckInCode: false })}
+          />
+        )}
+      </PassFrame>
+    );
+  }
+
+  return (
+    <PassFrame title={t('family.pass.title')} showsQrCode={false}>
+      <Card>
+        <QueryView query={familyQuery} skeleton={<TicketSkeleton />}>
+          {() => (
+            <EmptyState
+              illustration="shield"
+              title={t('family.pass.noneTitle')}
+              message={t('family.pass.noneMessage')}
+            />
+          )}
+        </QueryView>
+      </Card>
+    </PassFrame>
+  );
+}

@@ -1,0 +1,97 @@
+import type { CheckInResult } from '@kinlatch/domain/contracts/attendance';
+import type { OrgEvent } from '@kinlatch/domain/entities/event';
+import type { FamilyChild } from '@kinlatch/domain/entities/family';
+import { useState } from 'react';
+import { useToast } from '../../components/feedback/ToastProvider';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useArrivedEventIds, useCheckInEvents } from '../../hooks/useGeofence';
+import { useServices } from '../../hooks/useServices';
+import { getErrorText } from '../../i18n/error-text';
+import { useTranslation } from '../../i18n/use-translation';
+import type { RequestError } from '../../services/firebase/request-error';
+
+export interface SelfCheckIn {
+  checkInChildren: (event: OrgEvent, children: readonly FamilyChild[]) => Promise<void>;
+  /** The events whose check-in is open now. */
+  events: OrgEvent[];
+  arrivedEventIds: string[];
+  /** The children whose request is in flight. */
+  pendingIds: string[];
+  /** Why the latest request did not check a child in, by participant id. */
+  errorsById: Record<string, RequestError>;
+}
+
+/** A duplicate is no failure here: another guardian or the station was first. */
+function collectErrors(results: readonly CheckInResult[]): Record<string, RequestError> {
+  return Object.fromEntries(
+    results.flatMap(result =>
+      result.status === 'refused' && result.reasonCode !== 'already_checked_in'
+        ? [[result.participantId, { reasonCode: result.reasonCode }]]
+        : [],
+    ),
+  );
+}
+
+export function useSelfCheckIn(): SelfCheckIn {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { formatList } = useFormatters();
+  const showToast = useToast();
+  const events = useCheckInEvents();
+  const arrivedEventIds = useArrivedEventIds();
+  const checkInRequest = useAction('checkInParticipants');
+  const undoRequest = useAction('undoCheckIn');
+  const [pendingIds, setPendingIds] = useState<string[]>([]);
+  const [errorsById, setErrorsById] = useState<SelfCheckIn['errorsById']>({});
+
+  async function undoCheckIn(eventId: string, participantIds: string[]): Promise<void> {
+    const result = await undoRequest.run({ eventId, participantIds });
+    const error = result.isSuccess
+      ? result.output.results.find(item => item.status === 'refused')
+      : result.error;
+    showToast(
+      error
+        ? { message: getErrorText(t, error), isError: true }
+        : { message: t('family.checkIn.undone') },
+    );
+  }
+
+  function showConfirmation(eventId: string, children: readonly FamilyChild[]): void {
+    showToast({
+      message: t('family.checkIn.done', {
+        names: formatList(children.map(({ firstName }) => firstName)),
+        count: children.length,
+      }),
+      action: {
+        label: t('family.checkIn.undo'),
+        onPress: () =>
+          undoCheckIn(
+            eventId,
+            children.map(({ id }) => id),
+          ),
+      },
+    });
+  }
+
+  async function checkInChildren(event: OrgEvent, children: readonly FamilyChild[]): Promise<void> {
+    const participantIds = children.map(({ id }) => id);
+    const method = arrivedEventIds.includes(event.id) ? 'geofence' : 'manual';
+    setErrorsById({});
+    setPendingIds(ids => [...ids, ...participantIds]);
+    const result = await checkInRequest.run({ eventId: event.id, participantIds, method });
+    setPendingIds(ids => ids.filter(id => !participantIds.includes(id)));
+
+    const errors = result.isSuccess
+      ? collectErrors(result.output.results)
+      : Object.fromEntries(participantIds.map(id => [id, result.error]));
+    const admitted = children.filter(({ id }) => !(id in errors));
+    setErrorsById(earlierErrors => ({ ...earlierErrors, ...errors }));
+    haptics.playFeedback(admitted.length === children.length ? 'success' : 'error');
+    if (admitted.length > 0) {
+      showConfirmation(event.id, admitted);
+    }
+  }
+
+  return { checkInChildren, events, arrivedEventIds, pendingIds, errorsById };
+}
