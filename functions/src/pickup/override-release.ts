@@ -1,6 +1,10 @@
 import type { ParsedInput } from '@kinlatch/domain/actions';
 import type { OverrideConflictCode } from '@kinlatch/domain/contracts/pickup';
-import { buildAttendance, getAttendanceId } from '@kinlatch/domain/entities/attendance';
+import {
+  type Attendance,
+  buildAttendance,
+  getAttendanceId,
+} from '@kinlatch/domain/entities/attendance';
 import { getFullName } from '@kinlatch/domain/entities/participant';
 import { isRestrictedName } from '@kinlatch/domain/rules/collectors';
 import { getCheckInOpensAt } from '@kinlatch/domain/rules/event-schedule';
@@ -37,6 +41,15 @@ async function loadRecord(
     attendance:
       attendance ?? buildAttendance(await store.getOrRefuse('events', eventId), participant),
   };
+}
+
+/** A phone that got no response queues the same override again, under another `requestId`. */
+function isAlreadyApplied(attendance: Attendance, input: Input, userId: string): boolean {
+  return (
+    attendance.releasedBy === userId &&
+    attendance.releasedToName === input.collectorName &&
+    attendance.overrideReason === input.reason
+  );
 }
 
 function findConflict(
@@ -108,6 +121,9 @@ export async function overrideRelease(context: ActionContext, input: Input): Pro
   const releasedAt = Math.min(input.deviceReleasedAt ?? now, now);
   const record = await loadRecord(store, input);
   const { attendance, contacts } = record;
+  if (isQueued && isAlreadyApplied(attendance, input, context.userId)) {
+    return;
+  }
 
   const conflict = findConflict(context, record, releasedAt);
   if (conflict && isQueued) {

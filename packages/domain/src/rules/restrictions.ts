@@ -1,5 +1,5 @@
 import type { RestrictionSummary } from '../contracts/pickup-verification';
-import type { Guardianship, ParticipantContacts } from '../entities/contacts';
+import type { Guardianship, ParticipantContacts, PickupRestriction } from '../entities/contacts';
 import { isSameName } from '../text';
 import {
   type Collector,
@@ -38,7 +38,16 @@ export function findGuardianSharingPhone(
   return namesAnotherPerson || isAmbiguous ? first : undefined;
 }
 
-/** What staff see of the active restrictions. One without a photo uses the photo on the person's record. */
+/** A restriction without a photo uses the one on the person's record. */
+export function getRestrictionPhotoId(
+  contacts: ParticipantContacts,
+  restriction: PickupRestriction,
+): string | null {
+  const [record] = listRestrictedCollectors(contacts, { ...restriction, phone: null });
+  return restriction.photoId ?? record?.photoId ?? null;
+}
+
+/** What staff see of the active restrictions at pickup. */
 export function summariseRestrictions(
   contacts: ParticipantContacts,
   today: string,
@@ -47,9 +56,6 @@ export function summariseRestrictions(
     id: restriction.id,
     name: restriction.name,
     validTo: restriction.validTo,
-    photoId:
-      restriction.photoId ??
-      listRestrictedCollectors(contacts, { ...restriction, phone: null })[0]?.photoId ??
-      null,
+    photoId: getRestrictionPhotoId(contacts, restriction),
   }));
 }

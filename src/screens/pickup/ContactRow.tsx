@@ -1,0 +1,55 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/buttons/IconButton';
+import { ListRow } from '../../components/lists/ListRow';
+import { usePhoneLinks } from '../../hooks/usePhoneLinks';
+import { useTranslation } from '../../i18n/use-translation';
+import { joinDetails } from '../../utils/join-details';
+import { CallButton } from '../shared/CallButton';
+import { PersonAvatar } from '../shared/PersonAvatar';
+
+export interface Contact {
+  id: string;
+  name: string;
+  relation: string;
+  phone: string | null;
+  photoId?: string | null;
+  isPrimary?: boolean;
+}
+
+interface ContactRowProps {
+  contact: Contact;
+  /** Adds a button that opens a text message with this body. */
+  messageBody?: string;
+}
+
+export function ContactRow({ contact, messageBody }: ContactRowProps): ReactElement {
+  const { name, relation, phone, photoId = null, isPrimary } = contact;
+  const { t } = useTranslation();
+  const { composeText } = usePhoneLinks();
+  return (
+    <ListRow
+      leading={<PersonAvatar name={name} photoId={photoId} />}
+      title={name}
+      subtitle={joinDetails(
+        relation,
+        isPrimary && t('pickup.contacts.primary'),
+        phone === null && t('pickup.contacts.noPhone'),
+      )}
+      trailing={
+        phone !== null && (
+          <>
+            {messageBody !== undefined && (
+              <IconButton
+                icon={MessageSquare}
+                label={t('pickup.contacts.text', { name })}
+                onPress={() => composeText(phone, messageBody)}
+              />
+            )}
+            <CallButton name={name} phone={phone} />
+          </>
+        )
+      }
+    />
+  );
+}

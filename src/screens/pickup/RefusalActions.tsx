@@ -1,0 +1,86 @@
+import type { ParticipantReference } from '@kinlatch/domain/contracts/pickup-verification';
+import { sortByKey } from '@kinlatch/domain/lists';
+import { listUnrestrictedGuardians } from '@kinlatch/domain/rules/collectors';
+import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { useLocalAttendances } from '../../hooks/useLocalAttendances';
+import { useToday } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/use-translation';
+import { ContactRow } from './ContactRow';
+import { usePickupExit } from './usePickupExit';
+import { usePickupSubject } from './usePickupSubject';
+
+/** The next steps after a refusal that concerns `participants`. */
+export function RefusalActions({
+  participants,
+}: {
+  participants: ParticipantReference[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isAdmin } = useSession();
+  const today = useToday();
+  const { returnsToScanner, exitPickup } = usePickupExit();
+  const { attendancesById } = useLocalAttendances();
+  const contacts = usePickupSubject(participants[0]?.participantId ?? '').data?.contacts;
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  const [guardian] = sortByKey(
+    contacts ? listUnrestrictedGuardians(contacts, today) : [],
+    ({ isPrimary }) => (isPrimary ? 0 : 1),
+  );
+  const present = participants.filter(
+    ({ attendanceId }) => attendancesById[attendanceId]?.status === 'checked_in',
+  );
+  const [firstPresent] = present;
+  const openOverride = (attendanceId: string): void =>
+    navigation.navigate('Override', { attendanceId });
+
+  return (
+    <>
+      {guardian && (
+        <ListGroup>
+          <ContactRow contact={guardian} />
+        </ListGroup>
+      )}
+      <Button
+        icon={returnsToScanner ? ScanLine : undefined}
+        label={t(returnsToScanner ? 'pickup.refusal.scanAgain' : 'common.done')}
+        onPress={exitPickup}
+      />
+      {firstPresent && (
+        <Button
+          variant="neutral"
+          label={t(isAdmin ? 'pickup.override.open' : 'pickup.override.ask')}
+          onPress={() =>
+            present.length > 1 ? setIsChoosing(true) : openOverride(firstPresent.attendanceId)
+          }
+        />
+      )}
+      {participants.length === 0 && (
+        <Button
+          variant="neutral"
+          label={t('pickup.refusal.findChild')}
+          onPress={() => navigation.navigate('PickupSearch')}
+        />
+      )}
+      {isChoosing && (
+        <OptionSheet
+          title={t('pickup.search.title')}
+          options={present.map(({ attendanceId, firstName }) => ({
+            value: attendanceId,
+            label: firstName,
+          }))}
+          value={null}
+          onSelect={openOverride}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
