@@ -5,7 +5,8 @@ import type {
 } from '@kinlatch/domain/entities/contacts';
 import { isRestricted, type PersonIdentity } from '@kinlatch/domain/rules/collectors';
 import {
-  isDuplicateGuardian,
+  hasJoined,
+  haveCommonGuardian,
   upsertEmergencyContact,
   upsertGuardian,
 } from '@kinlatch/domain/rules/participant-contacts';
@@ -35,8 +36,7 @@ export async function applyGuardian(
 ): Promise<ParticipantContacts> {
   assertUnrestricted(context, contacts, { ...input, userId: null });
   const stored = contacts.guardians.find(({ id }) => id === input.id);
-  const hasJoined = stored?.memberStatus === 'active' || stored?.memberStatus === 'suspended';
-  const email = input.email ?? (hasJoined ? stored.email : null);
+  const email = input.email ?? (stored && hasJoined(stored) ? stored.email : null);
   const member =
     email === null
       ? undefined
@@ -57,7 +57,8 @@ export async function applyGuardian(
     memberStatus: member?.status ?? null,
     photoId: member?.photoId ?? (stored?.userId === null ? stored.photoId : null),
   };
-  if (isDuplicateGuardian(contacts.guardians, guardian)) {
+  const otherGuardians = contacts.guardians.filter(({ id }) => id !== input.id);
+  if (haveCommonGuardian(otherGuardians, [guardian])) {
     throw new RefusalError(
       'duplicate_guardian',
       `guardian ${input.id} duplicates another guardian of participant ${contacts.id}`,

@@ -22,17 +22,6 @@ function listContactChanges(
   before: ParticipantContacts | undefined,
   after: ParticipantContacts,
 ): AuditedChange[] {
-  function getSnapshot(records: ContactRecord[], id: string): object | undefined {
-    const record = records.find(candidate => candidate.id === id);
-    return (
-      record && {
-        ...record,
-        participantId: participant.id,
-        participantName: getFullName(participant),
-      }
-    );
-  }
-
   return CONTACT_LISTS.flatMap(({ listName, entityType }) => {
     const previous: ContactRecord[] = before?.[listName] ?? [];
     const current: ContactRecord[] = after[listName];
@@ -40,9 +29,9 @@ function listContactChanges(
     return [...current, ...removed].map(({ id, name }) => ({
       entityType,
       entityId: id,
-      entityName: name,
-      before: getSnapshot(previous, id),
-      after: getSnapshot(current, id),
+      entityName: `${name} · ${getFullName(participant)}`,
+      before: previous.find(record => record.id === id),
+      after: current.find(record => record.id === id),
     }));
   }).filter(change => !isDeepStrictEqual(change.before, change.after));
 }

@@ -1,6 +1,5 @@
 import { groupContracts } from '@kinlatch/domain/contracts/groups';
 import type { ReactElement } from 'react';
-import { useToast } from '../../components/feedback/ToastProvider';
 import {
   FormNumberField,
   FormTextField,
@@ -8,28 +7,29 @@ import {
 } from '../../components/forms/FormTextField';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
 import { generateId } from '../../utils/generate-id';
 import { FormScreen } from '../shared/FormScreen';
+import { DeleteGroupButton } from './DeleteGroupButton';
 
 export function GroupEditScreen({ route }: ScreenProps<'GroupEdit'>): ReactElement {
   const group = route.params?.group;
   const { t } = useTranslation();
-  const showToast = useToast();
+  const reportSuccess = useSuccessFeedback();
   const saveGroup = useAction('saveGroup');
   // The form keeps its first default values, so a retry saves under the same id.
   const { control, handleSubmit, formState } = useValidatedForm(
     groupContracts.saveGroup.input,
-    group ?? { id: generateId(), name: '' },
+    group ?? { id: generateId(), name: '', ageMin: null, ageMax: null, capacity: null },
   );
   const leaveScreen = useDiscardGuard(formState.isDirty);
 
   const submitGroup = handleSubmit(async values => {
-    const result = await saveGroup.run(values);
-    if (result.isSuccess) {
-      showToast({ message: t('groups.saved', { name: values.name }) });
+    if ((await saveGroup.run(values)).isSuccess) {
+      reportSuccess(t('groups.saved', { name: values.name }));
       leaveScreen();
     }
   });
@@ -45,6 +45,7 @@ export function GroupEditScreen({ route }: ScreenProps<'GroupEdit'>): ReactEleme
         control={control}
         name="name"
         label={t('common.fields.name')}
+        placeholder={t('groups.fields.namePlaceholder')}
       />
       <FormNumberField
         control={control}
@@ -56,6 +57,7 @@ export function GroupEditScreen({ route }: ScreenProps<'GroupEdit'>): ReactEleme
         control={control}
         name="ageMax"
         label={t('groups.fields.ageMax')}
+        hint={t('groups.fields.agesHint')}
         isOptional
       />
       <FormNumberField
@@ -65,6 +67,7 @@ export function GroupEditScreen({ route }: ScreenProps<'GroupEdit'>): ReactEleme
         hint={t('groups.fields.capacityHint')}
         isOptional
       />
+      {group && <DeleteGroupButton group={group} onDeleted={leaveScreen} />}
     </FormScreen>
   );
 }

@@ -1,21 +1,26 @@
+import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
-import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/buttons/IconButton';
+import { Banner } from '../../components/feedback/Banner';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
-import { ListRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
-import { IconTile } from '../../components/media/IconTile';
+import { combineQueryStates } from '../../hooks/query-state';
 import { useGroups } from '../../hooks/useGroups';
+import { useRoster } from '../../hooks/useRoster';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryView } from '../shared/QueryView';
+import { GroupCard } from './GroupCard';
+import { useGroupCounts } from './useGroupCounts';
 
 export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElement {
   const { t } = useTranslation();
-  const groupsQuery = useGroups();
+  const query = combineQueryStates({ groups: useGroups(), roster: useRoster() });
+  const counts = useGroupCounts();
+  const ungroupedCount = counts.get(null)?.memberCount ?? 0;
   const createAction = {
     icon: Plus,
     label: t('groups.create'),
@@ -25,17 +30,28 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElemen
   return (
     <Screen title={t('groups.title')} layout="fixed" headerRight={<IconButton {...createAction} />}>
       <OfflineBanner />
-      <QueryView query={groupsQuery}>
-        {groups => (
+      <QueryView query={query}>
+        {({ groups }) => (
           <VirtualList
+            appearance="separate"
             items={groups}
             renderItem={group => (
-              <ListRow
-                leading={<IconTile icon={Shapes} />}
-                title={group.name}
+              <GroupCard
+                {...counts.get(group.id)}
+                group={group}
                 onPress={() => navigation.navigate('GroupEdit', { group })}
               />
             )}
+            footer={
+              groups.length > 0 &&
+              ungroupedCount > 0 && (
+                <Banner
+                  tone="neutral"
+                  icon={Info}
+                  message={t('groups.ungrouped', { count: ungroupedCount })}
+                />
+              )
+            }
             empty={
               <EmptyState
                 illustration="blocks"

@@ -59,17 +59,23 @@ export function upsertGuardian(
     : assignPrimaryGuardian([...others, guardian]);
 }
 
-/** True when another record in `guardians` has the same member, or the same name and phone. */
-export function isDuplicateGuardian(
-  guardians: readonly Guardianship[],
-  guardian: Guardianship,
-): boolean {
-  return guardians.some(
-    ({ id, userId, name, phone }) =>
-      id !== guardian.id &&
-      ((userId !== null && userId === guardian.userId) ||
-        (phone === guardian.phone && isSameName(name, guardian.name))),
+export function hasJoined({ memberStatus }: Guardianship): boolean {
+  return memberStatus === 'active' || memberStatus === 'suspended';
+}
+
+function isSamePerson(first: Guardianship, second: Guardianship): boolean {
+  return (
+    (first.userId !== null && first.userId === second.userId) ||
+    (first.phone === second.phone && isSameName(first.name, second.name))
   );
+}
+
+/** Two records are one guardian when they link the same member, or have the same name and phone. */
+export function haveCommonGuardian(
+  first: readonly Guardianship[],
+  second: readonly Guardianship[],
+): boolean {
+  return first.some(guardian => second.some(other => isSamePerson(guardian, other)));
 }
 
 export function sortByPriority<Contact extends { priority: number }>(

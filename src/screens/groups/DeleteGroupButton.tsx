@@ -1,0 +1,58 @@
+import type { Group } from '@kinlatch/domain/entities/participant';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
+import { useAction } from '../../hooks/useAction';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
+import { useTranslation } from '../../i18n/use-translation';
+import { ErrorBanner } from '../shared/ErrorBanner';
+
+interface DeleteGroupButtonProps {
+  group: Group;
+  onDeleted: () => void;
+}
+
+export function DeleteGroupButton({ group, onDeleted }: DeleteGroupButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const reportSuccess = useSuccessFeedback();
+  const request = useAction('deleteGroup');
+
+  async function deleteGroup(): Promise<void> {
+    let result;
+    // Each request takes one page of participants out of the group.
+    do {
+      result = await request.run({ groupId: group.id });
+    } while (result.isSuccess && !result.output.isDeleted);
+    if (result.isSuccess) {
+      reportSuccess(t('groups.delete.done', { name: group.name }));
+      onDeleted();
+    }
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('groups.delete.title', { name: group.name }),
+      message: t('groups.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteGroup();
+    }
+  }
+
+  return (
+    <>
+      <ErrorBanner error={request.error} onRetry={deleteGroup} />
+      <Button
+        label={t('groups.delete.action')}
+        icon={Trash}
+        variant="dangerTinted"
+        isBusy={request.isRunning}
+        onPress={confirmDeletion}
+      />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Guardianship } from '@kinlatch/domain/entities/contacts';
+import { hasJoined } from '@kinlatch/domain/rules/participant-contacts';
+import { guardianSchema } from '@kinlatch/domain/schemas/participants';
+import type { ReactElement } from 'react';
+import { FormProvider, useController } from 'react-hook-form';
+import { z } from 'zod';
+import { SwitchRow } from '../../../components/inputs/SwitchRow';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
+import { useAction } from '../../../hooks/useAction';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useSuccessFeedback } from '../../../hooks/useSuccessFeedback';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { useTranslation } from '../../../i18n/use-translation';
+import { FormScreen } from '../../shared/FormScreen';
+import { PersonAvatar } from '../../shared/PersonAvatar';
+import { createContactDraft } from './contact-draft';
+import { ContactFields } from './ContactFields';
+import { GuardianFields } from './GuardianFields';
+import { RemoveContactButton } from './RemoveContactButton';
+
+const formSchema = z.object({ contact: guardianSchema });
+
+interface GuardianFormProps {
+  participantId: string;
+  participantName: string;
+  /** Undefined adds a guardian. */
+  guardian: Guardianship | undefined;
+  isOnlyGuardian: boolean;
+}
+
+export function GuardianForm({
+  participantId,
+  participantName,
+  guardian,
+  isOnlyGuardian,
+}: GuardianFormProps): ReactElement {
+  const { t } = useTranslation();
+  const reportSuccess = useSuccessFeedback();
+  const saveGuardian = useAction('saveGuardian');
+  const form = useValidatedForm(formSchema, {
+    contact: guardian ?? { ...createContactDraft(), isPrimary: isOnlyGuardian, email: null },
+  });
+  const primaryField = useController({ control: form.control, name: 'contact.isPrimary' }).field;
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+
+  const submitGuardian = form.handleSubmit(async ({ contact }) => {
+    if ((await saveGuardian.run({ ...contact, participantId })).isSuccess) {
+      reportSuccess(t('participants.saved', { name: contact.name }));
+      leaveScreen();
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(guardian ? 'participants.guardians.edit' : 'participants.guardians.add')}
+        subtitle={participantName}
+        request={saveGuardian}
+        onSubmit={submitGuardian}
+      >
+        {guardian && hasJoined(guardian) ? (
+          <>
+            <ListGroup>
+              <ListRow
+                leading={<PersonAvatar name={guardian.name} photoId={guardian.photoId} />}
+                title={t('participants.guardians.joined')}
+                subtitle={guardian.email ?? undefined}
+              />
+            </ListGroup>
+            <ContactFields kind="guardians" path="contact" />
+          </>
+        ) : (
+          <GuardianFields path="contact" />
+        )}
+        {!isOnlyGuardian && (
+          <ListGroup>
+            <SwitchRow
+              title={t('participants.guardians.primary')}
+              subtitle={t('participants.guardians.primaryHint')}
+              isOn={primaryField.value}
+              onChange={primaryField.onChange}
+            />
+          </ListGroup>
+        )}
+        {guardian && (
+          <RemoveContactButton
+            kind="guardians"
+            participantId={participantId}
+            contact={guardian}
+            isLast={isOnlyGuardian}
+            onRemoved={leaveScreen}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}
