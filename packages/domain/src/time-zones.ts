@@ -10,6 +10,11 @@ export function listInhabitedTimeZones(): string[] {
   return removeDuplicates(moment.tz.countries().flatMap(listCountryTimeZones));
 }
 
+/** "New York" for `America/New_York`. */
+export function getTimeZoneCity(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}
+
 /** Formats the offset of `timezone` at `instant` as "GMT−6" or "GMT+5:30". */
 export function formatUtcOffset(timezone: string, instant: number): string {
   // moment-timezone counts minutes west of Greenwich.

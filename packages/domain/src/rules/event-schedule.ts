@@ -22,6 +22,11 @@ export function isCheckInOpen(
   return !isCancelled && instant >= getCheckInOpensAt(event, settings) && instant <= event.endsAt;
 }
 
+/** True once an event that ends at `endsAt` is due to close, from when a pickup is overdue. */
+export function isPastClose(endsAt: number, now: number): boolean {
+  return now >= endsAt + EVENT_CLOSE_DELAY_MS;
+}
+
 export function getEventStatus(
   event: OrgEvent,
   settings: OrganisationSettings,
@@ -33,7 +38,7 @@ export function getEventStatus(
   if (now < getCheckInOpensAt(event, settings)) {
     return 'scheduled';
   }
-  return now < event.endsAt + EVENT_CLOSE_DELAY_MS ? 'open' : 'closed';
+  return isPastClose(event.endsAt, now) ? 'closed' : 'open';
 }
 
 /** True when any part of the check-in window falls on `date` in the organisation's time zone. */
