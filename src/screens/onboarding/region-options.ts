@@ -3,6 +3,7 @@ import { normaliseText } from '@kinlatch/domain/text';
 import { isTimeZone } from '@kinlatch/domain/time';
 import {
   formatUtcOffset,
+  getTimeZoneCity,
   listCountryTimeZones,
   listInhabitedTimeZones,
 } from '@kinlatch/domain/time-zones';
@@ -31,11 +32,11 @@ export function useCountryOptions(): Option<string>[] {
 }
 
 function toTimeZoneOption(timezone: string, now: number): Option<string> {
-  const [city = timezone, ...regions] = timezone.replace(/_/g, ' ').split('/').reverse();
+  const [region] = timezone.split('/');
   return {
     value: timezone,
-    label: city,
-    subtitle: joinDetails(regions.join(', '), formatUtcOffset(timezone, now)),
+    label: getTimeZoneCity(timezone),
+    subtitle: joinDetails(region, formatUtcOffset(timezone, now)),
   };
 }
 
