@@ -1,3 +1,9 @@
+import { ADMIN_ROLES } from '@kinlatch/domain/entities/membership';
+import { ReportInsightScreen } from '../../screens/reports/ReportInsightScreen';
+import { ReportsScreen } from '../../screens/reports/ReportsScreen';
 import type { RouteTable } from '../route-table';
 
-export const reportsRoutes: RouteTable = {};
+export const reportsRoutes: RouteTable = {
+  Reports: { component: ReportsScreen, access: ADMIN_ROLES },
+  ReportInsight: { component: ReportInsightScreen, access: ADMIN_ROLES },
+};

@@ -1,0 +1,160 @@
+import { DAY_MS } from '@kinlatch/domain/time';
+import { FAKE_CLOCK_START } from '../../dev/backend/fake-clock';
+import { listDocuments, readDocument, writeDocuments } from '../../dev/factories/organisations';
+import { createParticipant } from '../../dev/factories/roster';
+import { buildCompletedAttendance, createSession } from '../../dev/factories/sessions';
+import { applyRetention } from '../../functions/src/reports/apply-retention';
+import { backend, createTestOrganisation } from '../support/backend';
+
+const CUTOFF = FAKE_CLOCK_START - 730 * DAY_MS;
+
+let org;
+
+beforeEach(async () => {
+  org = await createTestOrganisation();
+});
+
+// The job visits every organisation, so each test removes its own.
+afterEach(() => backend.firestore.doc(`organisations/${org.orgId}`).delete());
+
+async function runRetention() {
+  await applyRetention(backend, backend.clock.now());
+  expect(backend.loggedErrors).toEqual([]);
+}
+
+const createArchivedChild = archivedAt =>
+  createParticipant(org, { allergies: ['peanuts'], archived: true, archivedAt });
+
+/** Includes tombstones. */
+async function listRawDocuments(name) {
+  const { docs } = await backend.firestore.collection(`organisations/${org.orgId}/${name}`).get();
+  return docs.map(document => document.data());
+}
+
+describe('a participant archived retentionDays ago', () => {
+  it('leaves tombstones without personal data', async () => {
+    await createSession(org, { daysAgo: 800, present: [await createArchivedChild(CUTOFF)] });
+
+    await runRetention();
+
+    const names = ['participants', 'participantContacts', 'attendances'];
+    const tombstones = (await Promise.all(names.map(listRawDocuments))).flat();
+    expect(tombstones).toMatchObject(Array(3).fill({ deletedAt: FAKE_CLOCK_START }));
+    expect(JSON.stringify(tombstones)).not.toMatch(/Rivera|peanuts|2022-06-15|Walsh|Okafor/);
+  });
+
+  it.each([
+    ['medicalNotes', 'id'],
+    ['photos', 'subjectId'],
+    ['alerts', 'participantId'],
+    ['overrideRequests', 'participantId'],
+    ['notifications', 'refId'],
+  ])('loses their %s while another child keeps theirs', async (name, field) => {
+    const child = await createArchivedChild(CUTOFF);
+    await writeDocuments(org, name, [
+      { id: 'own', [field]: child.id },
+      { id: 'other', [field]: 'other' },
+    ]);
+
+    await runRetention();
+
+    expect(await listDocuments(org, name)).toMatchObject([{ id: 'other' }]);
+  });
+
+  it('loses a history of more than one page', async () => {
+    const child = await createArchivedChild(CUTOFF);
+    const event = await createSession(org, { daysAgo: 800 });
+    await writeDocuments(
+      org,
+      'attendances',
+      Array.from({ length: 201 }, (_, index) =>
+        buildCompletedAttendance({ ...event, id: `event-${index}` }, child),
+      ),
+    );
+
+    await runRetention();
+
+    expect(await listDocuments(org, 'attendances')).toEqual([]);
+  });
+
+  it('is removed from cached reports', async () => {
+    await createSession(org, { daysAgo: 800, present: [await createArchivedChild(CUTOFF)] });
+    const range = { fromDate: '2024-01-01', toDate: '2024-12-31' };
+    expect(await org.admin.call('getReport', range)).toMatchObject({ checkInCount: 1 });
+
+    await runRetention();
+
+    expect(await org.admin.call('getReport', range)).toMatchObject({ checkInCount: 0 });
+  });
+
+  it('is audited once, without a name', async () => {
+    const child = await createArchivedChild(CUTOFF);
+    await runRetention();
+    await runRetention();
+    expect(await listDocuments(org, 'auditEntries')).toMatchObject([
+      { action: 'applyRetention', entityId: child.id, entityName: '', before: null },
+    ]);
+  });
+});
+
+describe('a participant is kept with their history', () => {
+  it.each([
+    ['one millisecond before expiry', { archived: true, archivedAt: CUTOFF + 1 }],
+    ['while active', {}],
+  ])('%s', async (_description, fields) => {
+    const child = await createParticipant(org, fields);
+    await createSession(org, { daysAgo: 1000, present: [child] });
+
+    await runRetention();
+
+    expect(await listDocuments(org, 'participants')).toEqual([child]);
+    expect(await listDocuments(org, 'attendances')).toHaveLength(1);
+  });
+
+  it('while still checked in', async () => {
+    const child = await createArchivedChild(CUTOFF);
+    await writeDocuments(org, 'presences', [{ id: child.id, eventIds: ['event'] }]);
+    await runRetention();
+    expect(await readDocument(org, 'participants', child.id)).toEqual(child);
+  });
+});
+
+describe('expiry at the boundary', () => {
+  it.each([
+    ['auditEntries', 'at', CUTOFF],
+    ['notifications', 'sentAt', CUTOFF],
+    ['pickupCodes', 'usedAt', CUTOFF],
+    ['pickupCodes', 'expiresAt', CUTOFF],
+    ['participants', 'deletedAt', FAKE_CLOCK_START - 30 * DAY_MS],
+    ['participantContacts', 'deletedAt', FAKE_CLOCK_START - 30 * DAY_MS],
+    ['attendances', 'deletedAt', FAKE_CLOCK_START - 30 * DAY_MS],
+  ])('deletes %s by %s and keeps newer ones', async (name, field, boundary) => {
+    await writeDocuments(org, name, [
+      { id: 'expired', [field]: boundary },
+      { id: 'newer', [field]: boundary + 1 },
+      { id: 'undated', [field]: null },
+    ]);
+
+    await runRetention();
+
+    const documents = (await listRawDocuments(name)).filter(({ action }) => !action);
+    expect(documents.map(({ id }) => id)).toEqual(['newer', 'undated']);
+  });
+});
+
+describe('previewRetention', () => {
+  it('counts what a shorter period would delete', async () => {
+    const cutoff = FAKE_CLOCK_START - 30 * DAY_MS;
+    await Promise.all([createArchivedChild(cutoff), createArchivedChild(cutoff + 1)]);
+    await writeDocuments(org, 'auditEntries', [
+      { id: 'expired', at: cutoff },
+      { id: 'newer', at: cutoff + 1 },
+    ]);
+
+    expect(await org.admin.call('previewRetention', { retentionDays: 30 })).toEqual({
+      participantCount: 1,
+      auditEntryCount: 1,
+      notificationCount: 0,
+    });
+  });
+});
