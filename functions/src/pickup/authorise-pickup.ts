@@ -61,20 +61,24 @@ function describeDenial(
   };
 }
 
-export function createDenialRefusal(
+/** Refuses unless `denied` is empty. The refusal names all of them, with the cause for the first. */
+export function assertNoneDenied(
   code: PickupCode,
-  record: AttendanceRecord,
+  denied: readonly AttendanceRecord[],
   today: string,
-): RefusalError {
-  return createPickupRefusal(
-    `the collector of code ${code.id} may not collect participant ${record.participant.id}`,
-    [record],
-    {
-      reasonCode: 'not_authorised',
-      collectorName: code.collectorName,
-      ...describeDenial(code, record, today),
-    },
-  );
+): void {
+  const [record] = denied;
+  if (record) {
+    throw createPickupRefusal(
+      `the collector of code ${code.id} may not collect participant ${record.participant.id}`,
+      denied,
+      {
+        reasonCode: 'not_authorised',
+        collectorName: code.collectorName,
+        ...describeDenial(code, record, today),
+      },
+    );
+  }
 }
 
 function listAuthorisedRecords(
@@ -120,16 +124,15 @@ export async function authorisePickup(
     allowed.every(record => record.attendance !== attendance),
   );
 
-  const chosenId = 'pin' in credential && parseAttendanceId(credential.attendanceId).participantId;
-  const [first, ...others] = allowed;
-  const blocking = first
-    ? denied.find(({ participant }) => participant.id === chosenId)
-    : denied[0];
-  if (blocking) {
-    throw createDenialRefusal(code, blocking, today);
+  if ('pin' in credential) {
+    const { participantId } = parseAttendanceId(credential.attendanceId);
+    const deniedChoices = denied.filter(({ participant }) => participant.id === participantId);
+    assertNoneDenied(code, deniedChoices, today);
   }
   const { collectorName } = code;
+  const [first, ...others] = allowed;
   if (!first) {
+    assertNoneDenied(code, denied, today);
     throw records.some(({ attendance }) => attendance.status === 'checked_out')
       ? createReleasedRefusal('already_released', records)
       : createPickupRefusal(`code ${code.id} covers no attendance`, [], {

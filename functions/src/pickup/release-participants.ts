@@ -5,9 +5,9 @@ import { notifyGuardians } from '../attendance/notify-guardians';
 import type { DocumentStore } from '../store/document-store';
 import { loadAttendanceRecords } from './attendance-records';
 import {
+  assertNoneDenied,
   type AuthorisedRecord,
   authorisePickup,
-  createDenialRefusal,
   type PickupAuthorisation,
   prefetchCredential,
 } from './authorise-pickup';
@@ -33,10 +33,7 @@ async function selectParticipant(
   const isRequested = ({ participant }: AttendanceRecord): boolean =>
     requested?.attendance.status === 'checked_in' && participant.id === requested.participant.id;
 
-  const deniedRecord = denied.find(isRequested);
-  if (deniedRecord) {
-    throw createDenialRefusal(code, deniedRecord, today);
-  }
+  assertNoneDenied(code, denied.filter(isRequested), today);
   const allowedRecord = allowed.find(isRequested);
   if (!allowedRecord) {
     throw createPickupRefusal(`code ${code.id} does not cover attendance ${attendanceId}`, [], {
