@@ -1,6 +1,6 @@
 import type { OrgEvent } from '../entities/event';
 import type { OrganisationSettings } from '../entities/organisation';
-import type { Duty, Team } from '../entities/volunteers';
+import type { Duty, DutyEventFields, Team } from '../entities/volunteers';
 import { sortByKey } from '../lists';
 import { isSameName } from '../text';
 import { DAY_MS, getCalendarDate } from '../time';
@@ -13,6 +13,10 @@ export interface DutyCoverage {
   openCount: number;
 }
 
+export interface EventDuties extends DutyEventFields {
+  duties: Duty[];
+}
+
 /** True while the duty has an assignee and is neither done nor cancelled. */
 export function isDutyPending({ status }: Duty): boolean {
   return status === 'assigned' || status === 'confirmed';
@@ -20,6 +24,11 @@ export function isDutyPending({ status }: Duty): boolean {
 
 export function hasDutyEnded(duty: Duty, now: number): boolean {
   return duty.eventEndsAt <= now;
+}
+
+/** True while the assignee is still expected to serve. */
+export function isDutyExpected(duty: Duty, now: number): boolean {
+  return isDutyPending(duty) && !hasDutyEnded(duty, now);
 }
 
 export function isDutyFillable(duty: Duty, now: number): boolean {
@@ -31,10 +40,12 @@ export function hasDutyBegun(duty: Duty, settings: OrganisationSettings, now: nu
   return now >= getCheckInOpensAt({ startsAt: duty.eventStartsAt }, settings);
 }
 
+export function listMemberTeams(teams: readonly Team[], userId: string): Team[] {
+  return teams.filter(({ memberUserIds }) => memberUserIds.includes(userId));
+}
+
 export function isInDutyTeam(duty: Duty, teams: readonly Team[], userId: string): boolean {
-  return teams.some(
-    ({ id, memberUserIds }) => id === duty.teamId && memberUserIds.includes(userId),
-  );
+  return teams.some(team => team.id === duty.teamId && team.memberUserIds.includes(userId));
 }
 
 /** One day before the start. Null when that has passed, since the assignee was told more recently. */
@@ -77,6 +88,24 @@ export function sortDuties(duties: readonly Duty[]): Duty[] {
   const byIndex = sortByKey(duties, ({ sortIndex }) => sortIndex);
   const byEvent = sortByKey(byIndex, ({ eventId }) => eventId);
   return sortByKey(byEvent, ({ eventStartsAt }) => eventStartsAt);
+}
+
+/** One entry for each event, by start time. */
+export function groupDutiesByEvent(duties: readonly Duty[]): EventDuties[] {
+  const events = new Map<string, EventDuties>();
+  for (const duty of sortDuties(duties)) {
+    const { eventId, eventName, eventStartsAt, eventEndsAt } = duty;
+    const event = events.get(eventId) ?? {
+      eventId,
+      eventName,
+      eventStartsAt,
+      eventEndsAt,
+      duties: [],
+    };
+    event.duties.push(duty);
+    events.set(eventId, event);
+  }
+  return [...events.values()];
 }
 
 export function getNextSortIndex(duties: readonly Duty[]): number {

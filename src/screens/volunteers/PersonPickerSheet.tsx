@@ -1,0 +1,103 @@
+import type { Membership } from '@kinlatch/domain/entities/membership';
+import type { Duty } from '@kinlatch/domain/entities/volunteers';
+import { sortByKey } from '@kinlatch/domain/lists';
+import { isAssignmentRefused, isFreeToServe } from '@kinlatch/domain/rules/duty-assignment';
+import {
+  type DutyCandidate,
+  listDutyCandidates,
+  type Staffing,
+} from '@kinlatch/domain/rules/duty-suggestions';
+import { type ReactElement, useMemo, useState } from 'react';
+import { SearchField } from '../../components/inputs/SearchField';
+import { VirtualList } from '../../components/lists/VirtualList';
+import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
+import { Sheet } from '../../components/sheets/Sheet';
+import { useTranslation } from '../../i18n/use-translation';
+import { joinDetails } from '../../utils/join-details';
+import { MemberRow } from '../members/MemberRow';
+import { NoMemberMatches } from '../members/NoMemberMatches';
+import { useMemberSearch } from '../members/useMemberSearch';
+import { getIssueBadge } from './duty-badges';
+import { useDutyText } from './useDutyText';
+
+const SECTIONS = ['free', 'notFree', 'outsideTeam'] as const;
+
+function getSection({ isInTeam, issues }: DutyCandidate): (typeof SECTIONS)[number] {
+  if (!isInTeam) {
+    return 'outsideTeam';
+  }
+  return isFreeToServe(issues) ? 'free' : 'notFree';
+}
+
+interface PersonPickerSheetProps {
+  duty: Duty;
+  staffing: Staffing;
+  onSelect: (membership: Membership) => void;
+  onClose: () => void;
+}
+
+/** Lists who is free for a duty and why the others are not. Choosing one of those asks first. */
+export function PersonPickerSheet({
+  duty,
+  staffing,
+  onSelect,
+  onClose,
+}: PersonPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatStart, describeIssues, describeCandidate } = useDutyText();
+  const requestConfirmation = useConfirmation();
+  const [searchText, setSearchText] = useState('');
+  const candidates = useMemo(
+    () =>
+      sortByKey(listDutyCandidates(duty, staffing), candidate =>
+        SECTIONS.indexOf(getSection(candidate)),
+      ).map(candidate => ({ ...candidate, id: candidate.membership.id })),
+    [duty, staffing],
+  );
+  const memberships = useMemo(() => candidates.map(({ membership }) => membership), [candidates]);
+  const searchMatches = new Set(useMemberSearch(memberships, searchText));
+
+  async function selectCandidate({ membership, issues }: DutyCandidate): Promise<void> {
+    const isConfirmed =
+      isFreeToServe(issues) ||
+      (await requestConfirmation({
+        title: t('volunteers.picker.confirmTitle', { name: membership.displayName }),
+        message: describeIssues(issues),
+        confirmLabel: t('volunteers.picker.confirm'),
+      }));
+    if (isConfirmed) {
+      onClose();
+      onSelect(membership);
+    }
+  }
+
+  return (
+    <Sheet
+      title={duty.title || t('volunteers.picker.title')}
+      subtitle={joinDetails(duty.eventName, formatStart(duty.eventStartsAt))}
+      layout="fixed"
+      onClose={onClose}
+    >
+      <SearchField
+        placeholder={t('members.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <VirtualList
+        items={candidates.filter(({ membership }) => searchMatches.has(membership))}
+        getSectionTitle={candidate => t(`volunteers.picker.sections.${getSection(candidate)}`)}
+        renderItem={candidate => (
+          <MemberRow
+            membership={candidate.membership}
+            subtitle={describeCandidate(candidate)}
+            badge={candidate.issues[0] && getIssueBadge(t, candidate.issues[0].kind)}
+            hasChevron={false}
+            isDisabled={isAssignmentRefused(candidate.issues)}
+            onPress={() => selectCandidate(candidate)}
+          />
+        )}
+        empty={<NoMemberMatches onClear={() => setSearchText('')} />}
+      />
+    </Sheet>
+  );
+}
