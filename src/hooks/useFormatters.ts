@@ -10,11 +10,13 @@ import { useServices } from './useServices';
 import { useSession } from './useSession';
 
 const MONTHS_SHOWN_UNTIL = 24;
+const NO_BREAK_SPACE = '\u00a0';
+const TRAILING_DAY_PERIOD = /\D+$/;
 
 /** Dates and times follow the phone's region and the app's language, in the organisation's time zone. */
 export interface Formatters extends DateFormatter {
   formatTime: (instant: number) => string;
-  /** "9:30 AM – 11:00 AM", with the weekday on an end that falls on another day. */
+  /** "9:30 – 11:00 AM", with the weekday on an end that falls on another day. */
   formatTimeRange: (startsAt: number, endsAt: number) => string;
   /** "Today", "Tomorrow", "Yesterday" or "Sun, Jan 10". */
   formatRelativeDay: (instant: number) => string;
@@ -42,7 +44,8 @@ export function useSessionFormatters(): Formatters {
       ? device.locale
       : `${language}-${device.countryCode}`;
     const { formatInstant, formatDate } = createDateFormatter(locale, timezone);
-    const formatTime = (instant: number): string => formatInstant(instant, 'time');
+    const formatTime = (instant: number): string =>
+      formatInstant(instant, 'time').replace(/ /g, NO_BREAK_SPACE);
     const dayNames = {
       [addDays(today, -1)]: t('common.yesterday'),
       [today]: t('common.today'),
@@ -54,7 +57,13 @@ export function useSessionFormatters(): Formatters {
       formatTime,
       formatTimeRange(startsAt, endsAt) {
         const isSameDay = getCalendarDate(startsAt, timezone) === getCalendarDate(endsAt, timezone);
-        return `${formatTime(startsAt)} – ${isSameDay ? '' : `${formatInstant(endsAt, 'weekday')} `}${formatTime(endsAt)}`;
+        const [start, end] = [formatTime(startsAt), formatTime(endsAt)];
+        if (!isSameDay) {
+          return `${start} – ${formatInstant(endsAt, 'weekday')} ${end}`;
+        }
+        const isSamePeriod =
+          start.match(TRAILING_DAY_PERIOD)?.[0] === end.match(TRAILING_DAY_PERIOD)?.[0];
+        return `${isSamePeriod ? start.replace(TRAILING_DAY_PERIOD, '') : start} – ${end}`;
       },
       formatRelativeDay(instant) {
         const date = getCalendarDate(instant, timezone);

@@ -15,8 +15,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow, type ListRowProps } from '../../components/lists/ListRow';
 import { IconTile } from '../../components/media/IconTile';
+import { useIsCollector } from '../../hooks/useFamily';
 import { useOwnMemberships } from '../../hooks/useMemberships';
-import { useOwnChildren } from '../../hooks/useOwnChildren';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
@@ -30,7 +30,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { organisation, membership, isAdmin } = useSession();
-  const hasChildren = Boolean(useOwnChildren().data?.length);
+  const hasChildren = useIsCollector();
   const invitationCount =
     useOwnMemberships().data?.filter(({ status }) => status === 'invited').length ?? 0;
 
