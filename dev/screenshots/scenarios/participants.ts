@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createOrganisation } from '../../factories/organisations';
+import { buildRestriction } from '../../factories/restrictions';
 import { buildGuardian, createParticipant } from '../../factories/roster';
 import type { ScenarioTable } from '../scenario';
 
@@ -61,9 +62,7 @@ export const scenarios: ScenarioTable = {
       lastName: 'Featherstonehaugh-Montgomery',
       guardians: [buildGuardian(null, { name: 'Ray Holt', relation: 'Father' })],
       emergencyContacts: [],
-      restrictions: [
-        { id: 'ray', name: 'Ray Holt', phone: null, userId: null, photoId: null, validTo: null },
-      ],
+      restrictions: [buildRestriction({ name: 'Ray Holt' })],
     });
     await app.launchApp(church.admin);
     await app.openRoute('ParticipantDetail', { participantId: id });
@@ -76,6 +75,22 @@ export const scenarios: ScenarioTable = {
     await app.pressControl('Archive');
     await app.scrollToText('will be deleted on');
     await app.captureScreen('detail-archived');
+  },
+
+  async detailStates(app, { church }) {
+    const params = { participantId: church.mia.id };
+    await app.launchApp(church.parent, { faults: { getParticipantContacts: 'hang' } });
+    await app.openRoute('ParticipantDetail', params);
+    await app.waitForText('Medical notes');
+    await app.captureScreen('detail-loading', { isBusy: true });
+    await app.launchApp(church.parent, { faults: { getParticipantContacts: 'fail' } });
+    await app.openRoute('ParticipantDetail', params);
+    await app.captureScreen('detail-error');
+    await app.launchApp(church.volunteer);
+    await app.openRoute('ParticipantDetail', params);
+    await app.waitForText('Emergency contacts');
+    await app.setOnline(false);
+    await app.captureScreen('detail-volunteer-offline');
   },
 
   async guardianDetail(app, { church }) {
@@ -114,10 +129,11 @@ export const scenarios: ScenarioTable = {
     await app.fillField('Another allergy', 'kiwi');
     await app.scrollToText('Another allergy');
     await app.captureScreen('form-health');
-    await app.pressControl('Add guardian');
+    await app.pressControl(/^Add guardian/);
     await app.pressControl('Choose a member');
     await app.captureScreen('member-picker');
     await app.pressControl(/^Ana Rivera/);
+    await app.pressControl('Mother');
     await app.scrollToText('Guardian’s relation');
     await app.captureScreen('form-contacts');
     await app.scrollToText('You can also add them later');

@@ -49,29 +49,34 @@ export function getMedicalChanges(
     : null;
 }
 
-function mergeLists(base: string[], local: string[], remote: string[]): string[] {
+function mergeAllergies(base: string[], local: string[], remote: string[]): string[] {
   const remoteRemovals = subtractItems(base, remote);
-  const remoteAdditions = subtractItems(remote, [...base, ...local]);
-  return [...subtractItems(local, remoteRemovals), ...remoteAdditions];
+  const remoteAdditions = subtractItems(remote, base);
+  return removeDuplicateAllergies([...subtractItems(local, remoteRemovals), ...remoteAdditions]);
 }
 
-function splitNoteLines({ medicalNotes }: MedicalDetails): string[] {
-  return medicalNotes ? medicalNotes.split('\n') : [];
+/** Notes that both edits changed are kept whole, one after the other: merging by line could attach a dose to the wrong medicine. */
+function mergeNotes(
+  base: string | null,
+  local: string | null,
+  remote: string | null,
+): string | null {
+  if (local === base || local === remote) {
+    return remote;
+  }
+  return remote === base ? local : [remote, local].filter(Boolean).join('\n\n');
 }
 
-/** A three-way merge of two edits of `base`. Notes merge by line, so a line that both edited appears in both versions. */
+/** A three-way merge of two edits of `base`. */
 export function mergeMedicalDetails(
   base: MedicalDetails,
   local: MedicalDetails,
   remote: MedicalDetails,
 ): MedicalDetails {
-  const noteLines = mergeLists(splitNoteLines(base), splitNoteLines(local), splitNoteLines(remote));
   return {
-    allergies: removeDuplicateAllergies(
-      mergeLists(base.allergies, local.allergies, remote.allergies),
-    ),
+    allergies: mergeAllergies(base.allergies, local.allergies, remote.allergies),
     hasMedicalFlag:
       local.hasMedicalFlag === base.hasMedicalFlag ? remote.hasMedicalFlag : local.hasMedicalFlag,
-    medicalNotes: local.medicalNotes === null ? null : noteLines.join('\n'),
+    medicalNotes: mergeNotes(base.medicalNotes, local.medicalNotes, remote.medicalNotes),
   };
 }

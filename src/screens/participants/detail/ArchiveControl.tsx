@@ -1,4 +1,4 @@
-import { getFullName, type Participant } from '@kinlatch/domain/entities/participant';
+import type { Participant } from '@kinlatch/domain/entities/participant';
 import { DAY_MS } from '@kinlatch/domain/time';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -33,7 +33,7 @@ export function ArchiveControl({ participant }: { participant: Participant }): R
 
   async function confirmArchiving(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('participants.archive.confirmTitle', { name: getFullName(participant) }),
+      title: t('participants.archive.confirmTitle', { name: firstName }),
       message: t('participants.archive.confirmMessage', { name: firstName, retentionDays }),
       confirmLabel: t('participants.archive.confirm'),
       isDestructive: true,

@@ -79,7 +79,7 @@ export function EmergencyContactsSection({
       />
       {contacts.length === 0 ? (
         <Banner
-          tone="danger"
+          tone="warning"
           icon={TriangleAlert}
           title={t('participants.emergency.missing')}
           message={t('participants.detail.neededForCheckIn')}

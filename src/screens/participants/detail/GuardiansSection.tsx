@@ -61,7 +61,7 @@ export function GuardiansSection({
       />
       {guardians.length === 0 ? (
         <Banner
-          tone="danger"
+          tone="warning"
           icon={TriangleAlert}
           title={t('participants.guardians.missing')}
           message={t('participants.detail.neededForCheckIn')}

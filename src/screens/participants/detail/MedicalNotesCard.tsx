@@ -2,8 +2,8 @@ import type { Participant } from '@kinlatch/domain/entities/participant';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { TextLink } from '../../../components/buttons/TextLink';
 import { Stack } from '../../../components/layout/Stack';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -12,6 +12,7 @@ import { Text } from '../../../components/text/Text';
 import { useAction } from '../../../hooks/useAction';
 import { useIsAppActive } from '../../../hooks/useIsAppActive';
 import { useTranslation } from '../../../i18n/use-translation';
+import { useTheme } from '../../../themes/theme';
 import { SPACING } from '../../../themes/tokens';
 import { ErrorBanner } from '../../shared/ErrorBanner';
 
@@ -23,6 +24,7 @@ interface MedicalNotesCardProps {
 /** Notes are fetched on each request, never stored, and hidden when the app leaves the foreground. */
 export function MedicalNotesCard({ participant, canRead }: MedicalNotesCardProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const getMedicalNotes = useAction('getMedicalNotes');
   const isAppActive = useIsAppActive();
   const [notes, setNotes] = useState<string | null>(null);
@@ -37,6 +39,15 @@ export function MedicalNotesCard({ participant, canRead }: MedicalNotesCardProps
     }
   }
 
+  const toggleControl = getMedicalNotes.isRunning ? (
+    <ActivityIndicator aria-busy aria-label={t('common.loading')} color={colors.primary} />
+  ) : (
+    <TextLink
+      label={t(isShown ? 'participants.notes.hide' : 'participants.notes.show')}
+      onPress={isShown ? () => setNotes(null) : showNotes}
+    />
+  );
+
   return (
     <>
       <ListGroup>
@@ -44,17 +55,7 @@ export function MedicalNotesCard({ participant, canRead }: MedicalNotesCardProps
           leading={<Icon icon={isShown ? LockOpen : Lock} />}
           title={t('participants.notes.title')}
           subtitle={t('participants.notes.audience')}
-          trailing={
-            canRead && (
-              <Button
-                label={t(isShown ? 'participants.notes.hide' : 'participants.notes.show')}
-                variant="tinted"
-                isCompact
-                isBusy={getMedicalNotes.isRunning}
-                onPress={isShown ? () => setNotes(null) : showNotes}
-              />
-            )
-          }
+          trailing={canRead && toggleControl}
         />
         {isShown && (
           <Stack gap={8} style={styles.notes}>

@@ -7,15 +7,13 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
 import { Screen } from '../../../components/layout/Screen';
 import { VirtualList } from '../../../components/lists/VirtualList';
-import { useSession } from '../../../hooks/useSession';
 import { useTranslation } from '../../../i18n/use-translation';
-import { PickupContactsSection } from '../../family/PickupContactsSection';
-import { RestrictionsSection } from '../../pickup/RestrictionsSection';
 import { OfflineBanner } from '../../shared/OfflineBanner';
 import { useParticipantRights } from '../useParticipant';
 import { AttendanceCard } from './AttendanceCard';
 import { HistoryOverview } from './HistoryOverview';
 import { ParticipantHero } from './ParticipantHero';
+import { PickupTab } from './PickupTab';
 import { ProfileTab } from './ProfileTab';
 import { useAttendanceHistory } from './useAttendanceHistory';
 
@@ -26,7 +24,6 @@ export function ParticipantDetail({ participant }: { participant: Participant })
   const participantId = participant.id;
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { isStaff } = useSession();
   const rights = useParticipantRights(participant);
   const history = useAttendanceHistory(participantId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('profile');
@@ -65,12 +62,7 @@ export function ParticipantDetail({ participant }: { participant: Participant })
                 onShowRestrictions={() => setTab('pickup')}
               />
             )}
-            {tab === 'pickup' && (
-              <>
-                <PickupContactsSection participantId={participantId} />
-                {isStaff && <RestrictionsSection participantId={participantId} />}
-              </>
-            )}
+            {tab === 'pickup' && <PickupTab participant={participant} />}
             {isHistoryTab && (
               <HistoryOverview history={history} firstName={participant.firstName} />
             )}

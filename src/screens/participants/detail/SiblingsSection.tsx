@@ -1,30 +1,15 @@
-import type { Guardianship } from '@kinlatch/domain/entities/contacts';
-import { getFullName, type Participant } from '@kinlatch/domain/entities/participant';
-import { haveCommonGuardian } from '@kinlatch/domain/rules/participant-contacts';
+import { getFullName } from '@kinlatch/domain/entities/participant';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { ListGroup } from '../../../components/lists/ListGroup';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { IconTile } from '../../../components/media/IconTile';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useRoster } from '../../../hooks/useRoster';
+import { useSiblings } from '../../../hooks/useSiblings';
 import { useTranslation } from '../../../i18n/use-translation';
 import { PersonAvatar } from '../../shared/PersonAvatar';
-
-function useSiblings(participantId: string): Participant[] {
-  const { participants, contactsById } = useRoster().data ?? {};
-  return useMemo(() => {
-    const getGuardians = (id: string): Guardianship[] => contactsById?.[id]?.guardians ?? [];
-    return (participants ?? []).filter(
-      ({ id, archived }) =>
-        id !== participantId &&
-        !archived &&
-        haveCommonGuardian(getGuardians(participantId), getGuardians(id)),
-    );
-  }, [participants, contactsById, participantId]);
-}
 
 interface SiblingsSectionProps {
   participantId: string;

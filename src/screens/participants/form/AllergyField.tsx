@@ -1,6 +1,7 @@
-import { includesAllergy } from '@kinlatch/domain/rules/medical-details';
+import { removeDuplicateAllergies } from '@kinlatch/domain/rules/medical-details';
+import { isSameName } from '@kinlatch/domain/text';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { TextLink } from '../../../components/buttons/TextLink';
@@ -39,9 +40,28 @@ export function AllergyField(): ReactElement {
     ParticipantValues
   >({ control, name: 'allergies' });
   const allergies = value ?? [];
-  const suggestions = COMMON_ALLERGENS.map(name => t(`participants.allergens.${name}`)).filter(
-    allergy => !includesAllergy(allergies, allergy),
-  );
+  // Common allergens keep their positions, so that a tap never moves the next chip.
+  const options = removeDuplicateAllergies([
+    ...COMMON_ALLERGENS.map(name => t(`participants.allergens.${name}`)),
+    ...allergies,
+  ]);
+
+  function renderChip(allergy: string): ReactElement {
+    const others = allergies.filter(other => !isSameName(other, allergy));
+    const isSelected = others.length < allergies.length;
+    return (
+      <Chip
+        key={allergy}
+        label={allergy}
+        accessibilityLabel={t(`participants.form.${isSelected ? 'removeAllergy' : 'addAllergy'}`, {
+          allergy,
+        })}
+        isSelected={isSelected}
+        trailingIcon={isSelected ? Check : Plus}
+        onPress={() => onChange(isSelected ? others : [...allergies, allergy])}
+      />
+    );
+  }
 
   async function addTypedAllergies(): Promise<void> {
     if (await trigger('allergyText')) {
@@ -54,25 +74,7 @@ export function AllergyField(): ReactElement {
     <>
       <FieldFrame label={t('participants.form.allergies')} errorText={errorText} isOptional>
         <Row gap={8} isWrapping>
-          {allergies.map(allergy => (
-            <Chip
-              key={allergy}
-              label={allergy}
-              accessibilityLabel={t('participants.form.removeAllergy', { allergy })}
-              isSelected
-              trailingIcon={X}
-              onPress={() => onChange(allergies.filter(other => other !== allergy))}
-            />
-          ))}
-          {suggestions.map(allergy => (
-            <Chip
-              key={allergy}
-              label={allergy}
-              accessibilityLabel={t('participants.form.addAllergy', { allergy })}
-              trailingIcon={Plus}
-              onPress={() => onChange([...allergies, allergy])}
-            />
-          ))}
+          {options.map(renderChip)}
         </Row>
       </FieldFrame>
       <FormTextField

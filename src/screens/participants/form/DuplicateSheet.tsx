@@ -34,7 +34,11 @@ export function DuplicateSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label={t('participants.duplicate.confirm')} onPress={onConfirm} />
+          <Button
+            label={t('participants.duplicate.confirm')}
+            variant="tinted"
+            onPress={onConfirm}
+          />
           <Button label={t('common.discard.cancel')} variant="neutral" onPress={onClose} />
         </>
       }

@@ -9,7 +9,6 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { useToday } from '../../../hooks/useNow';
 import { useTranslation } from '../../../i18n/use-translation';
-import { joinDetails } from '../../../utils/join-details';
 import { toggleItem } from '../../../utils/toggle-item';
 import { PersonAvatar } from '../../shared/PersonAvatar';
 import { useParticipantForm } from './participant-form';
@@ -46,7 +45,7 @@ export function InheritedContactsField({
                 />
               }
               title={contact.name}
-              subtitle={joinDetails(t(`participants.contacts.${listName}`), contact.relation)}
+              subtitle={t(`participants.contacts.${listName}`)}
               selection={{ role: 'checkbox', isSelected: !field.value.includes(contact.id) }}
               onPress={() => field.onChange(toggleItem(field.value, contact.id))}
             />

@@ -1,9 +1,12 @@
 import { MAX_CONTACTS_PER_KIND } from '@kinlatch/domain/schemas/fields';
+import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { Button } from '../../../components/buttons/Button';
+import { ListGroup } from '../../../components/lists/ListGroup';
+import { ListRow } from '../../../components/lists/ListRow';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
+import { IconTile } from '../../../components/media/IconTile';
 import { useTranslation } from '../../../i18n/use-translation';
 import { createContactDraft } from '../contacts/contact-draft';
 import { ContactFields } from '../contacts/ContactFields';
@@ -65,14 +68,16 @@ export function NewContactsFields(): ReactElement {
           <GuardianFields path={`guardians.${index}`} />
         </ContactDraftCard>
       ))}
-      <Button
-        label={t('participants.guardians.add')}
-        icon={Plus}
-        variant="tinted"
-        isCompact
-        isDisabled={lists.guardians.fields.length >= MAX_CONTACTS_PER_KIND}
-        onPress={addGuardian}
-      />
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={Plus} />}
+          title={t('participants.guardians.add')}
+          subtitle={t('participants.guardians.addHint')}
+          hasChevron={false}
+          isDisabled={lists.guardians.fields.length >= MAX_CONTACTS_PER_KIND}
+          onPress={addGuardian}
+        />
+      </ListGroup>
 
       <SectionHeader title={t('participants.emergency.title')} />
       {lists.emergencyContacts.fields.map(({ id }, index) => (
@@ -84,22 +89,25 @@ export function NewContactsFields(): ReactElement {
           <ContactFields kind="emergency" path={`emergencyContacts.${index}`} />
         </ContactDraftCard>
       ))}
-      <Button
-        label={t('participants.emergency.add')}
-        icon={Plus}
-        variant="tinted"
-        isCompact
-        isDisabled={lists.emergencyContacts.fields.length >= MAX_CONTACTS_PER_KIND}
-        onPress={addEmergencyContact}
-      />
-      {firstGuardian?.name && lists.emergencyContacts.fields.length === 0 ? (
-        <Button
-          label={t('participants.emergency.useGuardian', { name: firstGuardian.name })}
-          variant="plain"
-          isCompact
-          onPress={copyFirstGuardian}
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={Plus} />}
+          title={t('participants.emergency.add')}
+          subtitle={t('participants.emergency.addHint')}
+          hasChevron={false}
+          isDisabled={lists.emergencyContacts.fields.length >= MAX_CONTACTS_PER_KIND}
+          onPress={addEmergencyContact}
         />
-      ) : null}
+        {firstGuardian?.name && lists.emergencyContacts.fields.length === 0 ? (
+          <ListRow
+            leading={<IconTile icon={Copy} tone="neutral" />}
+            title={t('participants.emergency.useGuardian', { name: firstGuardian.name })}
+            subtitle={t('participants.emergency.useGuardianHint')}
+            hasChevron={false}
+            onPress={copyFirstGuardian}
+          />
+        ) : null}
+      </ListGroup>
     </>
   );
 }

@@ -62,7 +62,7 @@ export const ParticipantRow = memo(function ParticipantRow({
       />
       {needsContacts && (
         <View style={styles.warning}>
-          <Badge tone="danger" icon={TriangleAlert} label={t('participants.list.needsContacts')} />
+          <Badge icon={TriangleAlert} label={t('participants.list.needsContacts')} />
         </View>
       )}
     </Touchable>
