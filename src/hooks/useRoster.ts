@@ -16,7 +16,10 @@ import { CONNECTION_ERROR } from '../services/firebase/request-error';
 import { clearStoredRoster, ROSTER_COLLECTIONS } from '../services/roster/roster-storage';
 import { syncRosterCollection } from '../services/roster/roster-sync';
 import type { QueryState } from './query-state';
+import { useCurrentEvents } from './useCurrentEvents';
+import { useGroups } from './useGroups';
 import { useIsOnline } from './useIsOnline';
+import { useStaffMembers } from './useMemberships';
 import { useScope } from './useScope';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -64,6 +67,10 @@ export function useRosterSync(): void {
   const dispatch = useDispatch();
   const { isStaff } = useSession();
   const isOnline = useIsOnline();
+  // Keeps these stored for offline use, even if no screen that needs them is opened while online.
+  useGroups();
+  useCurrentEvents();
+  useStaffMembers();
   const retryCount = useSelector((state: RootState) => state.roster.retryCount);
 
   useEffect(() => {

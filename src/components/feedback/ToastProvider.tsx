@@ -1,6 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  createContext,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../themes/theme';
@@ -25,11 +32,17 @@ export interface Toast {
 
 type ShowToast = (toast: Toast) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 
 /** Returns a function that briefly shows and announces a result. */
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+/** Removes the current toast when the caller mounts, so that its action cannot be hit in place of a control beneath it. */
+export function useToastDismissal(): void {
+  const setToast = useRequiredContext(ToastContext, 'ToastContext');
+  useLayoutEffect(() => setToast(null), [setToast]);
 }
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactElement {

@@ -9,6 +9,7 @@ import { useTranslation } from '../../i18n/use-translation';
 import { createThemedStyles } from '../../themes/theme';
 import { RADII, SIZES, SPACING } from '../../themes/tokens';
 import { IconButton } from '../buttons/IconButton';
+import { useToastDismissal } from '../feedback/ToastProvider';
 import { Row, Stack } from '../layout/Stack';
 import { Text } from '../text/Text';
 import { Overlay } from './OverlayHost';
@@ -132,6 +133,7 @@ function SheetPanel({
 /** A bottom sheet, open while it is mounted and its screen has focus. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const isScreenFocused = useIsScreenFocused();
+  useToastDismissal();
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return isScreenFocused ? (
     <Overlay>
