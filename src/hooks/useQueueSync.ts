@@ -1,6 +1,4 @@
 import { useEffect } from 'react';
-import { useDispatch } from 'react-redux';
-import { baseApi } from '../redux/base-api';
 import { listSettledItems } from '../services/queue/queue-overlay';
 import { startQueueSender } from '../services/queue/queue-sender';
 import { readQueue, updateQueue } from '../services/queue/queue-storage';
@@ -15,20 +13,13 @@ import { useServices } from './useServices';
 export function useQueueSync(): void {
   const services = useServices();
   const scope = useScope();
-  const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
   const source = useOverlaySource();
   const now = useNow();
 
   // A new sender flushes at once, so reconnecting or returning to the foreground skips the back-off.
-  useEffect(
-    () =>
-      startQueueSender(services, scope, () =>
-        dispatch(baseApi.util.invalidateTags(['ActionQuery'])),
-      ),
-    [services, scope, dispatch, isOnline, isAppActive],
-  );
+  useEffect(() => startQueueSender(services, scope), [services, scope, isOnline, isAppActive]);
 
   useEffect(() => {
     const { storage } = services;

@@ -48,8 +48,10 @@ export const scenarios: ScenarioTable = {
 
   async offline(app, { church }) {
     await openStation(app, church.volunteer);
-    await app.fillField('Search', 'priya');
+    await app.fillField('Search', 'i');
+    await app.captureScreen('station-only-children');
     await app.setOnline(false);
+    await app.fillField('Search', 'priya');
     await app.pressControl('Check in Priya Nair');
     await app.fillField('Search', 'riv');
     await app.pressControl('Check in Ivy Rivers');
@@ -57,6 +59,9 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('station-offline');
     await app.openRoute('Queue');
     await app.captureScreen('queue');
+    await app.openRoute('Settings');
+    await app.pressControl('Sign out');
+    await app.captureScreen('sign-out-unsent');
     await app.launchApp(church.volunteer);
     await app.openRoute('Queue');
     await app.captureScreen('queue-empty');

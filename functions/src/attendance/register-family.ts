@@ -35,7 +35,7 @@ interface ChildRegistration {
 
 async function referToAdministrators(
   context: ActionContext,
-  { guardian, eventId }: Input,
+  { guardian }: Input,
   { kind, participantId }: RegistrationMatch,
 ): Promise<void> {
   const userIds = (await listAdministratorIds(context)).filter(id => id !== context.userId);
@@ -44,9 +44,10 @@ async function referToAdministrators(
     userIds,
     kind: 'alert',
     ...(participantId === null
-      ? { refType: 'announcement', refId: eventId ?? context.orgId }
+      ? { refType: 'announcement', refId: randomUUID() }
       : { refType: 'participant', refId: participantId }),
     isUrgent: true,
+    sender: { name: context.actorName, phone: context.membership.phone },
     getText: ({ t }) => ({
       title: t('attendance.firstVisit.title'),
       body: t(`attendance.firstVisit.matches.${kind}`, parameters),

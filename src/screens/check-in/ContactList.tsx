@@ -1,4 +1,5 @@
 import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
+import { listCallOrder } from '@kinlatch/domain/rules/room';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/buttons/IconButton';
@@ -10,7 +11,6 @@ import { usePhoneLinks } from '../../hooks/usePhoneLinks';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
 import { CallButton } from '../shared/CallButton';
-import { listCallOrder } from '@kinlatch/domain/rules/room';
 
 interface ContactListProps {
   contacts: ParticipantContacts | undefined;

@@ -38,10 +38,15 @@ function listPendingRows(items: readonly QueueItem[]): PendingRow[] {
 export function QueueScreen({ navigation }: ScreenProps<'Queue'>): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { items } = useOfflineQueue();
+  const { items, dismiss } = useOfflineQueue();
   const { data: roster } = useRoster();
-  const { getParticipantName } = useQueueText();
+  const { getParticipantName, describeRefusal } = useQueueText();
   const refusedItems = items.filter(item => item.status === 'refused');
+  const duplicates = refusedItems.filter(item => describeRefusal(item).isDuplicate);
+  const dismissDuplicatesAction = {
+    label: t('checkIn.queue.dismissDuplicates'),
+    onPress: () => duplicates.forEach(({ id }) => dismiss(id)),
+  };
   const rows = listPendingRows(items);
 
   function renderRow({ item, participantId }: PendingRow): ReactElement {
@@ -78,7 +83,12 @@ export function QueueScreen({ navigation }: ScreenProps<'Queue'>): ReactElement 
         header={
           <>
             <OfflineBanner message={t('checkIn.queue.offlineHint')} />
-            {refusedItems.length > 0 && <SectionHeader title={t('checkIn.queue.needsAttention')} />}
+            {refusedItems.length > 0 && (
+              <SectionHeader
+                title={t('checkIn.queue.needsAttention')}
+                action={duplicates.length > 1 ? dismissDuplicatesAction : undefined}
+              />
+            )}
             {refusedItems.map(item => (
               <RefusedItemBanner key={item.id} item={item} />
             ))}

@@ -1,6 +1,7 @@
+import { isOverrideConflict } from '@kinlatch/domain/contracts/pickup';
+import { isPresent } from '@kinlatch/domain/lists';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { isPresent } from '@kinlatch/domain/lists';
 import { Banner } from '../../components/feedback/Banner';
 import { useAnnouncement } from '../../components/feedback/use-announcement';
 import { useOfflineQueue } from '../../hooks/useOfflineQueue';
@@ -16,6 +17,7 @@ export function RefusedItemBanner({ item }: { item: RefusedQueueItem }): ReactEl
   const { title, message, isDuplicate, participantId } = useQueueText().describeRefusal(item);
   useAnnouncement(`${title}. ${message}`);
 
+  const isFinal = isDuplicate || isOverrideConflict(item.reasonCode);
   const dismissAction = { label: t('common.dismiss'), onPress: () => queue.dismiss(item.id) };
   const retryAction = { label: t('common.retry'), onPress: () => queue.retry(item.id) };
   const fixAction = getRefusalFix({ ...item, eventId: item.input.eventId, participantId });
@@ -26,7 +28,7 @@ export function RefusedItemBanner({ item }: { item: RefusedQueueItem }): ReactEl
       title={title}
       message={message}
       actions={
-        isDuplicate ? [dismissAction] : [fixAction, retryAction, dismissAction].filter(isPresent)
+        isFinal ? [dismissAction] : [retryAction, dismissAction, fixAction].filter(isPresent)
       }
     />
   );

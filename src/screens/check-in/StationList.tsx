@@ -3,10 +3,12 @@ import { isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
 import type { SiblingGroup } from '@kinlatch/domain/rules/siblings';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ChipRow } from '../../components/inputs/Chip';
 import { SearchField } from '../../components/inputs/SearchField';
+import { Stack } from '../../components/layout/Stack';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { useGroupNameFormatter } from '../../hooks/useGroups';
@@ -73,7 +75,6 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
 
   return (
     <>
-      <WindowBanner event={event} />
       <SearchField
         placeholder={t('checkIn.station.searchPlaceholder')}
         value={flow.query}
@@ -92,31 +93,36 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
       {!isSearching && (
         <DeskPassBanner entries={eventRoster.listEntries(flow.latestParticipantIds)} />
       )}
-      <VirtualList
-        // A new key starts a search or another group at the top.
-        key={`${isSearching}/${groupId}`}
-        appearance="separate"
-        items={families}
-        renderItem={renderFamily}
-        getItemType={({ participants }) => participants.length}
-        empty={
-          <EmptyState
-            illustration={isSearching ? 'search' : 'children'}
-            title={t(isSearching ? 'common.noResults.title' : 'checkIn.station.empty.title')}
-            message={t(isSearching ? 'checkIn.station.noMatches' : 'checkIn.station.empty.message')}
-            action={groupId === null ? undefined : allGroupsAction}
-          />
-        }
-        footer={
-          <Button
-            variant="plain"
-            isCompact
-            icon={UserPlus}
-            label={t('checkIn.firstVisit.link')}
-            onPress={onFirstVisit}
-          />
-        }
-      />
+      <Stack isFlexible collapsable={false} style={flow.isIgnoringTaps && styles.inert}>
+        <VirtualList
+          // A new key starts a search or another group at the top.
+          key={`${isSearching}/${groupId}`}
+          appearance="separate"
+          items={families}
+          renderItem={renderFamily}
+          getItemType={({ participants }) => participants.length}
+          header={!isCheckInOpen && <WindowBanner event={event} />}
+          empty={
+            <EmptyState
+              illustration={isSearching ? 'search' : 'children'}
+              title={t(isSearching ? 'common.noResults.title' : 'checkIn.station.empty.title')}
+              message={t(
+                isSearching ? 'checkIn.station.noMatches' : 'checkIn.station.empty.message',
+              )}
+              action={groupId === null ? undefined : allGroupsAction}
+            />
+          }
+          footer={
+            <Button
+              variant="plain"
+              isCompact
+              icon={UserPlus}
+              label={t('checkIn.firstVisit.link')}
+              onPress={onFirstVisit}
+            />
+          }
+        />
+      </Stack>
       {flow.draft && (
         <CheckInSheet
           key={flow.draft.participantIds.join()}
@@ -133,3 +139,5 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
     </>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

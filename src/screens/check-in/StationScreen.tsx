@@ -19,13 +19,18 @@ import { QueueBanner } from './QueueBanner';
 import { StationList } from './StationList';
 import { useIsCheckInOpen } from './useIsCheckInOpen';
 import { useStationEvent } from './useStationEvent';
+import { useStationGroups } from './useStationGroups';
 import { useStationParam } from './useStationParam';
 
 export function StationScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isAdmin } = useSession();
-  const query = combineQueryStates({ events: useTodayEvents(), roster: useRoster() });
+  const query = combineQueryStates({
+    events: useTodayEvents(),
+    roster: useRoster(),
+    groups: useStationGroups(),
+  });
   const events = query.data?.events ?? [];
   const [event, chooseEvent] = useStationEvent(events);
   const isCheckInOpen = useIsCheckInOpen(event);

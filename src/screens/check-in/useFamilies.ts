@@ -1,10 +1,12 @@
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
+import { sortByKey } from '@kinlatch/domain/lists';
 import { isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
 import {
   groupSiblings,
   listSiblingGroups,
   type SiblingGroup,
 } from '@kinlatch/domain/rules/siblings';
+import { normaliseText } from '@kinlatch/domain/text';
 import { useMemo } from 'react';
 import type { Roster } from '../../hooks/useRoster';
 import { useRosterSearch } from '../../hooks/useRosterSearch';
@@ -15,7 +17,7 @@ interface FamilyFilter {
   groupId: string | null;
 }
 
-/** The station's list. Without a search or a group, it holds only the participants expected at the event. */
+/** The station's list, by relevance or else by last name. Without a search or a group, it holds only the participants expected at the event. */
 export function useFamilies(
   { participants, contactsById }: Roster,
   { event, query, groupId }: FamilyFilter,
@@ -30,13 +32,18 @@ export function useFamilies(
       ),
     [participants, contactsById],
   );
+  const participantsByLastName = useMemo(
+    () => sortByKey(participants, ({ lastName }) => normaliseText(lastName)),
+    [participants],
+  );
+  const candidates = isSearching ? matches : participantsByLastName;
   return useMemo(
     () =>
-      listSiblingGroups(matches, siblingGroups, participant =>
+      listSiblingGroups(candidates, siblingGroups, participant =>
         groupId === null
           ? isSearching || isExpectedAtEvent(participant, event)
           : participant.groupIds.includes(groupId),
       ),
-    [matches, siblingGroups, groupId, isSearching, event],
+    [candidates, siblingGroups, groupId, isSearching, event],
   );
 }

@@ -6,11 +6,11 @@ import { useMemo } from 'react';
 import { combineQueryStates, type QueryState } from '../../hooks/query-state';
 import { useCurrentEvents } from '../../hooks/useCurrentEvents';
 import { useCollection, useDocument } from '../../hooks/useFirestore';
-import { useGroups } from '../../hooks/useGroups';
 import { useLocalAttendances } from '../../hooks/useLocalAttendances';
 import { useNow } from '../../hooks/useNow';
 import { useRoster } from '../../hooks/useRoster';
 import { ATTENDANCE_WINDOW_MS } from '../../services/roster/roster-storage';
+import { useStationGroups } from './useStationGroups';
 
 export interface Room {
   event: OrgEvent;
@@ -31,7 +31,7 @@ export function useRoom(eventId: string): QueryState<Room | null> {
     isPast ? { where: [['eventId', '==', eventId]] } : null,
   );
   const rosterQuery = useRoster();
-  const groupsQuery = useGroups();
+  const groupsQuery = useStationGroups();
   const { attendancesById: localAttendances } = useLocalAttendances();
   const { data: history } = historyQuery;
   const { data: roster } = rosterQuery;

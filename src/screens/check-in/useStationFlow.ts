@@ -13,7 +13,7 @@ import { type StationCommands, useCheckIn } from './useCheckIn';
 import type { EventRoster } from './useEventRoster';
 import { useStationParam } from './useStationParam';
 
-/** Clearing the search moves another family under the finger, so the second tap of a double tap is ignored. */
+/** A check-in can move another family under the finger, so the second tap of a double tap is ignored. */
 const DOUBLE_TAP_MS = 500;
 
 interface StationFlow extends Pick<StationCommands, 'getRefusal'> {
@@ -27,6 +27,7 @@ interface StationFlow extends Pick<StationCommands, 'getRefusal'> {
   startCheckIn: (family: RosterEntry[], arriving: RosterEntry[]) => void;
   finishCheckIn: (entries: RosterEntry[]) => void;
   latestParticipantIds: string[];
+  isIgnoringTaps: boolean;
 }
 
 function listIds(entries: readonly RosterEntry[]): string[] {
@@ -62,15 +63,12 @@ export function useStationFlow({ participants }: Roster, eventRoster: EventRoste
 
   function finishCheckIn(entries: RosterEntry[]): void {
     setLatestParticipantIds(listIds(submitCheckIn(entries)));
-    setIsIgnoringTaps(query !== '' || draft !== null);
+    setIsIgnoringTaps(true);
     setDraft(null);
     setQuery('');
   }
 
   function startCheckIn(family: RosterEntry[], arriving: RosterEntry[]): void {
-    if (isIgnoringTaps) {
-      return;
-    }
     const arrivals = arriving.map(({ participant }) => participant);
     const needsConfirmation =
       arrivals.some(({ hasMedicalFlag }) => hasMedicalFlag) ||
@@ -107,5 +105,6 @@ export function useStationFlow({ participants }: Roster, eventRoster: EventRoste
     startCheckIn,
     finishCheckIn,
     latestParticipantIds,
+    isIgnoringTaps,
   };
 }

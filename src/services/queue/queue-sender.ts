@@ -14,7 +14,7 @@ const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 type SenderServices = Pick<
   AppServices,
-  'firebase' | 'device' | 'storage' | 'clock' | 'network' | 'crashReporter'
+  'firebase' | 'device' | 'storage' | 'clock' | 'network' | 'haptics' | 'crashReporter'
 >;
 
 /** Returns the server's refusals, or null when no answer arrived. */
@@ -37,19 +37,21 @@ async function sendItem(
     : [];
 }
 
+function findPendingItem({ storage }: SenderServices, scope: Scope): QueueItem | undefined {
+  return readQueue(storage, scope).find(({ status }) => status === 'pending');
+}
+
 /** Sends the pending items in order, and stops at the first that gets no answer. */
 export async function flushQueue(
   services: SenderServices,
   scope: Scope,
-  onAnswer: () => void,
+  isCancelled = (): boolean => false,
 ): Promise<void> {
   const { storage, network, firebase } = services;
-  const findPendingItem = (): QueueItem | undefined =>
-    readQueue(storage, scope).find(({ status }) => status === 'pending');
-
-  for (let item = findPendingItem(); item; item = findPendingItem()) {
+  for (let item = findPendingItem(services, scope); item; item = findPendingItem(services, scope)) {
     // A request carries the token of whoever is signed in, who must be the owner of the queue.
-    if (!network.isOnline() || firebase.auth.currentUser?.uid !== scope.userId) {
+    const isOwnerSignedIn = firebase.auth.currentUser?.uid === scope.userId;
+    if (!isOwnerSignedIn || !network.isOnline() || isCancelled()) {
       return;
     }
     const { id } = item;
@@ -60,49 +62,38 @@ export async function flushQueue(
     }
     const now = getCorrectedTime(services);
     updateQueue(storage, scope, items => applyAnswer(items, id, refusals, now));
-    onAnswer();
+    if (refusals.length > 0) {
+      services.haptics.playFeedback('error');
+    }
   }
 }
 
 /** Flushes now, after each change to the queue, and with exponential back-off after a failure. */
-export function startQueueSender(
-  services: SenderServices,
-  scope: Scope,
-  onAnswer: () => void,
-): Unsubscribe {
+export function startQueueSender(services: SenderServices, scope: Scope): Unsubscribe {
   const queuePath = getStoragePath(scope, QUEUE_KEY);
   let isFlushing = false;
   let isStopped = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function scheduleRetry(): void {
-    const hasPendingItem = readQueue(services.storage, scope).some(
-      ({ status }) => status === 'pending',
-    );
-    if (hasPendingItem && !isStopped) {
+  function finishFlush(): void {
+    isFlushing = false;
+    if (!isStopped && findPendingItem(services, scope)) {
       retryTimer = setTimeout(requestFlush, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    } else {
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
     }
-  }
-
-  function handleAnswer(): void {
-    retryDelayMs = FIRST_RETRY_DELAY_MS;
-    onAnswer();
   }
 
   function requestFlush(): void {
-    if (isFlushing) {
-      return;
+    if (!isFlushing && findPendingItem(services, scope)) {
+      isFlushing = true;
+      clearTimeout(retryTimer);
+      flushQueue(services, scope, () => isStopped)
+        .catch(services.crashReporter.reportError)
+        .finally(finishFlush);
     }
-    isFlushing = true;
-    clearTimeout(retryTimer);
-    flushQueue(services, scope, handleAnswer)
-      .catch(services.crashReporter.reportError)
-      .finally(() => {
-        isFlushing = false;
-        scheduleRetry();
-      });
   }
 
   const unsubscribe = services.storage.subscribe(path => path === queuePath && requestFlush());

@@ -27,7 +27,7 @@ import {
 } from './roster-storage';
 
 /** A server timestamp is assigned shortly before its commit is visible, so the cursor trails the clock by this much. */
-const COMMIT_DELAY_MS = 5 * SECOND_MS;
+export const COMMIT_DELAY_MS = 5 * SECOND_MS;
 const RETRY_DELAY_MS = 3 * SECOND_MS;
 
 /**

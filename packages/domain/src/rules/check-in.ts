@@ -51,17 +51,21 @@ export function listFinishedVisits(attendance: Attendance | undefined): Visit[] 
     : [];
 }
 
+export function isConfirmedByAnother({ confirmedBy, checkedInBy }: Visit): boolean {
+  return confirmedBy !== null && confirmedBy !== checkedInBy;
+}
+
 /** The window counts from `syncedAt`, so that an undo which is queued behind its check-in still applies. */
 export function getUndoRefusal(
   attendance: Attendance,
   userId: string,
   now: number,
 ): UndoReasonCode | null {
-  const { status, checkedInBy, confirmedBy, syncedAt, checkedInAt } = attendance;
+  const { status, checkedInBy, syncedAt, checkedInAt } = attendance;
   if (status !== 'checked_in') {
     return 'not_checked_in';
   }
-  if (checkedInBy !== userId || (confirmedBy ?? userId) !== userId) {
+  if (checkedInBy !== userId || isConfirmedByAnother(attendance)) {
     return 'undo_confirmed';
   }
   return now - (syncedAt ?? checkedInAt ?? 0) > UNDO_WINDOW_MS ? 'undo_expired' : null;

@@ -4,13 +4,14 @@ import {
   type StationCheckIn,
   type Visit,
 } from '../entities/attendance';
+import { isConfirmedByAnother } from './check-in';
 
 function mergeIntoVisit(visit: Visit, duplicate: StationCheckIn): Visit {
   const isSamePerson = visit.checkedInBy === duplicate.checkedInBy;
   if (visit.checkedInAt !== null && visit.checkedInAt <= duplicate.checkedInAt) {
-    return isSamePerson
+    return isSamePerson || isConfirmedByAnother(visit)
       ? visit
-      : { ...visit, confirmedBy: visit.confirmedBy ?? duplicate.checkedInBy };
+      : { ...visit, confirmedBy: duplicate.checkedInBy };
   }
   return {
     ...visit,
