@@ -159,7 +159,7 @@ export const scenarios: ScenarioTable = {
       collectorName: 'Tom Okafor',
       reason: 'The family’s car broke down. Confirmed by phone.',
     });
-    await app.waitForText('All sorted');
+    await app.waitForText('Tom Okafor collected');
     await app.captureScreen('alert-resolved');
   },
 };

@@ -19,7 +19,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../i18n/use-translation';
 import { useTheme } from '../../themes/theme';
-import { CameraVignette } from './CameraVignette';
+import { CameraShade } from './CameraShade';
 import { useScanHandler } from './useScanHandler';
 import { Viewfinder } from './Viewfinder';
 
@@ -45,7 +45,7 @@ export function CameraScanner({ onUnavailable }: { onUnavailable: () => void }):
     <Screen
       title={t('common.tabs.scan')}
       backIcon="close"
-      background="black"
+      background="ink"
       headerColor="white"
       headerRight={
         <IconButton
@@ -64,7 +64,7 @@ export function CameraScanner({ onUnavailable }: { onUnavailable: () => void }):
             onScan={handleScan}
             onUnavailable={onUnavailable}
           />
-          <CameraVignette />
+          <CameraShade />
         </>
       }
       footer={

@@ -20,15 +20,25 @@ const FRAME_WIDTH = 4;
 interface CollectorCardProps {
   collector: PickupVerification['collector'];
   photoUri: string | null;
+  /** Leaves room for a notice or a third participant. */
+  isCompact: boolean;
 }
 
-export function CollectorCard({ collector, photoUri }: CollectorCardProps): ReactElement {
+export function CollectorCard({
+  collector,
+  photoUri,
+  isCompact,
+}: CollectorCardProps): ReactElement {
   const { name, relation, photoId, validTo } = collector;
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const photoSize = Math.min(MAX_PHOTO_SIZE, Math.round(useWindowDimensions().height * 0.2));
+  const heightShare = isCompact ? 0.14 : 0.2;
+  const photoSize = Math.min(
+    MAX_PHOTO_SIZE,
+    Math.round(useWindowDimensions().height * heightShare),
+  );
   const size = photoId === null ? INITIALS_SIZE : photoSize;
   const validityText =
     validTo &&

@@ -33,7 +33,7 @@ export function ContactRow({ contact, messageBody }: ContactRowProps): ReactElem
       title={name}
       subtitle={joinDetails(
         relation,
-        isPrimary && t('pickup.contacts.primary'),
+        isPrimary && messageBody === undefined && t('pickup.contacts.primary'),
         phone === null && t('pickup.contacts.noPhone'),
       )}
       trailing={

@@ -17,6 +17,7 @@ import { useToday } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
+import { isRetryable } from '../../services/firebase/request-error';
 import { ErrorBanner } from '../shared/ErrorBanner';
 import { AdministratorSection } from './AdministratorSection';
 import { CollectorOptions } from './CollectorOptions';
@@ -24,6 +25,7 @@ import { ConnectBanner } from './ConnectBanner';
 import { ContactSection } from './ContactSection';
 import { ParticipantHeading } from './ParticipantHeading';
 import { PendingRequestBanner } from './PendingRequestBanner';
+import { ReleaseSummary } from './ReleaseSummary';
 import { SubjectRestrictions } from './SubjectRestrictions';
 import { useOverrideSubmission } from './useOverrideSubmission';
 import type { PickupSubject } from './usePickupSubject';
@@ -54,7 +56,10 @@ export function OverrideForm({ attendanceId, subject }: OverrideFormProps): Reac
     ),
     { ...parseAttendanceId(attendanceId), collectorName: '', reason: '' },
   );
-  const leaveScreen = useDiscardGuard(formState.isDirty);
+  const { isDirty, isSubmitting } = formState;
+  // The roster can show this form's own release before the response arrives.
+  const isReleasedElsewhere = attendance?.status === 'checked_out' && !isSubmitting;
+  const leaveScreen = useDiscardGuard(isDirty && !isReleasedElsewhere);
   const collectors = listAuthorisedCollectors(contacts, today);
   const name = participant.firstName;
   const canSubmit = isAdmin || isOnline;
@@ -77,6 +82,14 @@ export function OverrideForm({ attendanceId, subject }: OverrideFormProps): Reac
     leaveScreen(() => navigation.dispatch(action));
   });
 
+  if (isReleasedElsewhere) {
+    return (
+      <Screen title={t('pickup.override.title')} backIcon="close">
+        <ParticipantHeading participant={participant} subtitle={formatVisit(attendance)} />
+        <ReleaseSummary attendance={attendance} firstName={name} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('pickup.override.title')}
@@ -117,6 +130,7 @@ export function OverrideForm({ attendanceId, subject }: OverrideFormProps): Reac
       )}
       {!isRunning && <PendingRequestBanner participantId={participant.id} />}
       <SubjectRestrictions {...subject} />
+      {(!canSubmit || (error && isRetryable(error))) && <AdministratorSection {...subject} />}
       {canSubmit ? (
         <>
           <FormTextField
@@ -144,10 +158,7 @@ export function OverrideForm({ attendanceId, subject }: OverrideFormProps): Reac
           />
         </>
       ) : (
-        <>
-          <AdministratorSection {...subject} />
-          <ContactSection title={t('pickup.contacts.collectors')} contacts={collectors} />
-        </>
+        <ContactSection title={t('pickup.contacts.collectors')} contacts={collectors} />
       )}
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { parseAttendanceId } from '@kinlatch/domain/entities/attendance';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
@@ -15,9 +14,8 @@ import { QueryView } from '../shared/QueryView';
 import { ConnectBanner } from './ConnectBanner';
 import { ParticipantHeading } from './ParticipantHeading';
 import { PickupAlertSteps } from './PickupAlertSteps';
-import { StatusCard } from './StatusCard';
+import { ReleaseSummary } from './ReleaseSummary';
 import { usePickupSubject } from './usePickupSubject';
-import { useRecentTimeFormatter } from './useRecentTimeFormatter';
 import { useVisitFormatter } from './useVisitFormatter';
 
 /** Resolves a late, overdue or locked pickup. */
@@ -26,7 +24,6 @@ export function PickupAlertScreen({ navigation, route }: ScreenProps<'PickupAler
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const formatVisit = useVisitFormatter();
-  const formatRecentTime = useRecentTimeFormatter();
   const subjectQuery = usePickupSubject(parseAttendanceId(attendanceId).participantId);
   const localAttendance = useLocalAttendances().attendancesById[attendanceId];
   // The roster drops an attendance of an old event once it is released.
@@ -38,24 +35,25 @@ export function PickupAlertScreen({ navigation, route }: ScreenProps<'PickupAler
     <Screen
       title={t('pickup.alert.title')}
       footer={
-        isCheckedIn &&
-        isOnline && (
-          <Row gap={10} isWrapping>
-            <Button
-              isFlexible
-              variant="tinted"
-              icon={Keyboard}
-              label={t('pickup.pin.title')}
-              onPress={() => navigation.navigate('PinEntry', { attendanceId })}
-            />
-            <Button
-              isFlexible
-              icon={ScanLine}
-              label={t('pickup.alert.scan')}
-              onPress={() => navigation.navigate('Scanner')}
-            />
-          </Row>
-        )
+        isCheckedIn
+          ? isOnline && (
+              <Row gap={10} isWrapping>
+                <Button
+                  isFlexible
+                  variant="tinted"
+                  icon={Keyboard}
+                  label={t('pickup.pin.title')}
+                  onPress={() => navigation.navigate('PinEntry', { attendanceId })}
+                />
+                <Button
+                  isFlexible
+                  icon={ScanLine}
+                  label={t('pickup.alert.scan')}
+                  onPress={() => navigation.navigate('Scanner')}
+                />
+              </Row>
+            )
+          : attendanceQuery.data && <Button label={t('common.done')} onPress={navigation.goBack} />
       }
     >
       {isCheckedIn && <ConnectBanner message={t('pickup.alert.offline')} />}
@@ -71,19 +69,9 @@ export function PickupAlertScreen({ navigation, route }: ScreenProps<'PickupAler
                 {isCheckedIn ? (
                   <PickupAlertSteps attendance={attendance} subject={subject} />
                 ) : (
-                  <StatusCard
-                    tone="success"
-                    icon={CircleCheck}
-                    title={t('pickup.alert.resolved')}
-                    message={
-                      attendance.checkedOutAt === null
-                        ? t('pickup.reasons.participant_absent')
-                        : t('pickup.alert.collected', {
-                            name: subject.participant.firstName,
-                            collectorName: attendance.releasedToName,
-                            time: formatRecentTime(attendance.checkedOutAt),
-                          })
-                    }
+                  <ReleaseSummary
+                    attendance={attendance}
+                    firstName={subject.participant.firstName}
                   />
                 )}
               </>

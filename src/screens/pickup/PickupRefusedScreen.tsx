@@ -65,7 +65,7 @@ export function PickupRefusedScreen({ route }: ScreenProps<'PickupRefused'>): Re
           </Text>
         </Stack>
         <Stack style={[styles.panel, { paddingBottom }]}>
-          <RefusalActions participants={refusal.participants} />
+          <RefusalActions refusal={refusal} />
         </Stack>
       </ScrollView>
     </Screen>

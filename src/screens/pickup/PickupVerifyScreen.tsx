@@ -48,6 +48,8 @@ export function PickupVerifyScreen({
   );
   const selected = participants.filter(({ attendanceId }) => selectedIds.includes(attendanceId));
   const names = formatList(selected.map(({ firstName }) => firstName));
+  const hasRestriction = participants.some(({ restrictions }) => restrictions.length > 0);
+  const rowCount = participants.length + deniedParticipants.length + Number(hasRestriction);
   useAnnouncement(`${t('pickup.verify.authorised')}, ${collector.name}`);
 
   function getSliderLabel(): string {
@@ -113,7 +115,7 @@ export function PickupVerifyScreen({
           })}
         />
       )}
-      <CollectorCard collector={collector} photoUri={photoUri} />
+      <CollectorCard collector={collector} photoUri={photoUri} isCompact={rowCount > 2} />
       <SectionHeader title={t('pickup.verify.collecting')} />
       <ListGroup>
         {participants.map(participant => (

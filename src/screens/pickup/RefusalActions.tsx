@@ -1,5 +1,4 @@
-import type { ParticipantReference } from '@kinlatch/domain/contracts/pickup-verification';
-import { sortByKey } from '@kinlatch/domain/lists';
+import type { PickupRefusal } from '@kinlatch/domain/contracts/pickup-verification';
 import { listUnrestrictedGuardians } from '@kinlatch/domain/rules/collectors';
 import { useNavigation } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -15,12 +14,9 @@ import { ContactRow } from './ContactRow';
 import { usePickupExit } from './usePickupExit';
 import { usePickupSubject } from './usePickupSubject';
 
-/** The next steps after a refusal that concerns `participants`. */
-export function RefusalActions({
-  participants,
-}: {
-  participants: ParticipantReference[];
-}): ReactElement {
+/** The next steps after a refusal. */
+export function RefusalActions({ refusal }: { refusal: PickupRefusal }): ReactElement {
+  const { participants, reasonCode } = refusal;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isAdmin } = useSession();
@@ -30,14 +26,16 @@ export function RefusalActions({
   const contacts = usePickupSubject(participants[0]?.participantId ?? '').data?.contacts;
   const [isChoosing, setIsChoosing] = useState(false);
 
-  const [guardian] = sortByKey(
-    contacts ? listUnrestrictedGuardians(contacts, today) : [],
-    ({ isPrimary }) => (isPrimary ? 0 : 1),
-  );
+  const guardians = contacts ? listUnrestrictedGuardians(contacts, today) : [];
+  const guardian = guardians.find(({ isPrimary }) => isPrimary) ?? guardians[0];
   const present = participants.filter(
     ({ attendanceId }) => attendancesById[attendanceId]?.status === 'checked_in',
   );
   const [firstPresent] = present;
+  const canRenewPass =
+    isAdmin &&
+    (reasonCode === 'code_locked' || reasonCode === 'code_expired') &&
+    guardians.some(({ memberStatus }) => memberStatus !== 'active');
   const openOverride = (attendanceId: string): void =>
     navigation.navigate('Override', { attendanceId });
 
@@ -53,6 +51,15 @@ export function RefusalActions({
         label={t(returnsToScanner ? 'pickup.refusal.scanAgain' : 'common.done')}
         onPress={exitPickup}
       />
+      {firstPresent && canRenewPass && (
+        <Button
+          variant="neutral"
+          label={t('pickup.alert.deskPass')}
+          onPress={() =>
+            navigation.navigate('DeskPass', { attendanceId: firstPresent.attendanceId })
+          }
+        />
+      )}
       {firstPresent && (
         <Button
           variant="neutral"

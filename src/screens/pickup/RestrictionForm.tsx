@@ -9,12 +9,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
-import { useToast } from '../../components/feedback/ToastProvider';
 import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSiblings } from '../../hooks/useSiblings';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import { generateId } from '../../utils/generate-id';
@@ -35,7 +35,7 @@ export function RestrictionForm({
 }: RestrictionFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
-  const showToast = useToast();
+  const showSuccess = useSuccessFeedback();
   const requestConfirmation = useConfirmation();
   const saving = useAction('saveRestriction');
   const removal = useAction('removeRestriction');
@@ -69,7 +69,7 @@ export function RestrictionForm({
 
   const saveRestriction = form.handleSubmit(async values => {
     if ((await confirmEffect(values)) && (await saving.run(values)).isSuccess) {
-      showToast({ message: t('pickup.restrictions.saved') });
+      showSuccess(t('pickup.restrictions.saved'));
       leaveScreen();
     }
   });
@@ -82,7 +82,7 @@ export function RestrictionForm({
       isDestructive: true,
     });
     if (isConfirmed && (await removal.run({ id, participantId: participant.id })).isSuccess) {
-      showToast({ message: t('pickup.restrictions.removed') });
+      showSuccess(t('pickup.restrictions.removed'));
       leaveScreen();
     }
   }

@@ -21,7 +21,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactElem
 
   if (status === null) {
     return (
-      <Screen title={t('common.tabs.scan')} backIcon="close" background="black" headerColor="white">
+      <Screen title={t('common.tabs.scan')} backIcon="close" background="ink" headerColor="white">
         {null}
       </Screen>
     );

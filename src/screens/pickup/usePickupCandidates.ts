@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useTodayEvents } from '../../hooks/useCurrentEvents';
 import { useLocalAttendances } from '../../hooks/useLocalAttendances';
 import { useNow } from '../../hooks/useNow';
+import { useOpenVisits } from '../../hooks/useOpenVisits';
 import { useRosterSearch } from '../../hooks/useRosterSearch';
 import { useSession } from '../../hooks/useSession';
 
@@ -26,17 +27,13 @@ export interface PickupCandidate {
 export function usePickupCandidates(searchText: string, groupId: string | null): PickupCandidate[] {
   const { isAdmin, organisation } = useSession();
   const matches = useRosterSearch(searchText);
-  const { attendances, attendancesById } = useLocalAttendances();
+  const { attendancesById } = useLocalAttendances();
+  const openAttendances = useOpenVisits();
   const { data: events } = useTodayEvents();
   const now = useNow();
   const isSearching = searchText.trim() !== '';
 
   return useMemo(() => {
-    const openAttendances = new Map(
-      attendances
-        .filter(({ status }) => status === 'checked_in')
-        .map(attendance => [attendance.participantId, attendance]),
-    );
     const present = matches.flatMap(participant => {
       const attendance = openAttendances.get(participant.id);
       const isListed = isSearching || groupId === null || attendance?.groupIds.includes(groupId);
@@ -65,7 +62,7 @@ export function usePickupCandidates(searchText: string, groupId: string | null):
       .filter(({ id }) => attendancesById[id]?.status !== 'checked_out');
     return [...present, ...absent];
   }, [
-    attendances,
+    openAttendances,
     attendancesById,
     matches,
     isSearching,
