@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   createMember,
   listDocuments,
@@ -6,6 +5,7 @@ import {
   runInOrganisation,
   writeDocuments,
 } from '../../dev/factories/organisations';
+import { buildRestriction } from '../../dev/factories/restrictions';
 import { buildGuardian, createGroup, createParticipant } from '../../dev/factories/roster';
 import {
   buildRosterCsv,
@@ -29,7 +29,7 @@ Kofi,Adams,2019-10-30,Has an epinephrine pen,1,,,40
 Ray,Adams,1975-08-21,,0,(312) 555-0122,ray@example.org,41`;
 const MIA = 'Mia,Rivera,2022-06-15';
 const NORA = 'Nora Walsh,,2025550119';
-const STRANGER = 'Carl Voss,,3125550199';
+const STRANGER = 'Victor Hale,,3125550199';
 
 let org;
 
@@ -46,18 +46,6 @@ async function previewLines(lines) {
 }
 
 const createMia = fields => createParticipant(org, { guardians: [buildGuardian(null)], ...fields });
-
-function buildRestriction(fields) {
-  return {
-    id: randomUUID(),
-    name: 'Carl Voss',
-    phone: null,
-    userId: null,
-    photoId: null,
-    validTo: null,
-    ...fields,
-  };
-}
 
 async function listGuardianNames() {
   const contacts = await listDocuments(org, 'participantContacts');
@@ -223,8 +211,8 @@ describe('an existing child', () => {
 
   it.each([
     [undefined, 1, ['Nora Walsh']],
-    ['confirm', 1, ['Carl Voss', 'Nora Walsh']],
-    ['create', 2, ['Carl Voss', 'Nora Walsh']],
+    ['confirm', 1, ['Nora Walsh', 'Victor Hale']],
+    ['create', 2, ['Nora Walsh', 'Victor Hale']],
   ])('follows the decision %s on a partial match', async (decision, childCount, guardianNames) => {
     await createMia();
     await importLines([`${MIA},,,${STRANGER}`], { decisions: { 2: decision } });
@@ -282,7 +270,9 @@ describe('a restricted person', () => {
       sendsInvitations: false,
     });
 
-    expect(results).toMatchObject([{ notices: [{ code: 'restricted_adult', name: 'Carl Voss' }] }]);
+    expect(results).toMatchObject([
+      { notices: [{ code: 'restricted_adult', name: 'Victor Hale' }] },
+    ]);
     expect(await listGuardianNames()).toEqual(['Nora Walsh']);
   });
 });

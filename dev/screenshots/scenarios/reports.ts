@@ -11,7 +11,7 @@ import { getHashFraction } from '../../seed/pick-by-hash';
 import type { ScenarioTable } from '../scenario';
 import type { ScreenshotSession } from '../screenshot-session';
 
-/** Stores only events and their summaries, which is all that the chart reads. */
+/** Stores summaries without their attendances, which the chart does not read. */
 async function createChartOrganisation(
   app: ScreenshotSession,
   sessionCount: number,
@@ -37,6 +37,10 @@ async function createChartOrganisation(
     const cohort = { groupIds: [], presentIds, absentIds: [], latePickups: [], overrides: [] };
     return { id, orgId, eventEndsAt: endsAt, cohortsJson: JSON.stringify([cohort]) };
   });
+  await createParticipants(
+    org,
+    Array.from({ length: 140 }, (_, index) => ({ id: `child-${index}` })),
+  );
   await writeDocuments(org, 'events', events);
   await writeDocuments(org, 'eventSummaries', summaries);
   return org;

@@ -25,6 +25,7 @@ export function DecisionSheet({ row, value, onDecide, onClose }: DecisionSheetPr
   const { t } = useTranslation();
   const { formatDate, formatList, formatPhone } = useFormatters();
   const names = formatList(match?.guardianNames ?? []);
+  const additions = match?.additions ?? child;
   return (
     <Sheet
       title={name}
@@ -53,13 +54,20 @@ export function DecisionSheet({ row, value, onDecide, onClose }: DecisionSheetPr
             names,
           })}
         />
-        {listAdults(match?.additions ?? child).map((adult, index) => (
+        {listAdults(additions).map((adult, index) => (
           <ListRow
             key={index}
             leading={<Avatar name={adult.name} photoUri={null} />}
             title={adult.name}
-            subtitle={joinDetails(adult.relation, formatPhone(adult.phone), adult.email)}
-            badge={{ tone: 'info', label: t('imports.decision.inFile') }}
+            subtitle={joinDetails(formatPhone(adult.phone), adult.email)}
+            badge={{
+              tone: 'info',
+              label: t(
+                index < additions.guardians.length
+                  ? 'imports.decision.guardian'
+                  : 'imports.decision.emergencyContact',
+              ),
+            }}
           />
         ))}
       </ListGroup>

@@ -1,5 +1,9 @@
 import type { ImportPlan } from '@kinlatch/domain/entities/roster-import';
-import type { ImportOptions } from '@kinlatch/domain/rules/roster-import';
+import {
+  type ImportOptions,
+  listInviteeEmails,
+  type RowDecisions,
+} from '@kinlatch/domain/rules/roster-import';
 import { type ReactElement, useMemo } from 'react';
 import { SwitchRow } from '../../components/inputs/SwitchRow';
 import { ListGroup } from '../../components/lists/ListGroup';
@@ -9,6 +13,7 @@ import { useTranslation } from '../../i18n/use-translation';
 
 interface ImportOptionsListProps {
   plan: ImportPlan;
+  decisions: RowDecisions;
   options: ImportOptions;
   onChange: (options: ImportOptions) => void;
 }
@@ -16,6 +21,7 @@ interface ImportOptionsListProps {
 /** The groups that the import creates, and the options that apply to this file. */
 export function ImportOptionsList({
   plan: { rows, newGroupNames },
+  decisions,
   options,
   onChange,
 }: ImportOptionsListProps): ReactElement | null {
@@ -24,9 +30,10 @@ export function ImportOptionsList({
   const { uncoveredCount, inviteeCount } = useMemo(
     () => ({
       uncoveredCount: rows.filter(({ lacksEmergencyContact }) => lacksEmergencyContact).length,
-      inviteeCount: new Set(rows.flatMap(({ invitableEmails }) => invitableEmails)).size,
+      inviteeCount: new Set(rows.flatMap(row => listInviteeEmails(row, decisions[row.rowNumber])))
+        .size,
     }),
-    [rows],
+    [rows, decisions],
   );
   if (uncoveredCount + inviteeCount + newGroupNames.length === 0) {
     return null;

@@ -83,7 +83,12 @@ export function ReviewStep({ plan, onStart, onEditColumns }: ReviewStepProps): R
         action={{ label: t('imports.review.editColumns'), onPress: onEditColumns }}
       />
       <OutcomeCard items={items} />
-      <ImportOptionsList plan={plan} options={options} onChange={setOptions} />
+      <ImportOptionsList
+        plan={plan}
+        decisions={decisions}
+        options={options}
+        onChange={setOptions}
+      />
       <ChipRow>
         {categories.map(({ name, items: { length } }) => (
           <Chip

@@ -36,7 +36,7 @@ export function buildPlannedItem(planned: PlannedRow, outcome: RowOutcome): RowI
   return { id: String(rowNumber), rowNumber, name, notices, outcome, planned };
 }
 
-export function isUnrelatedAdult({ notices }: ImportRow): boolean {
+function isUnrelatedAdult({ notices }: ImportRow): boolean {
   return notices[0]?.code === 'adult_without_child';
 }
 

@@ -45,7 +45,7 @@ export function AttendanceCard({ report }: { report: Report }): ReactElement {
           </Stack>
         )}
       </Row>
-      <SessionChart sessions={sessions} maxBarHeight={MAX_BAR_HEIGHT} />
+      <SessionChart key={sessions.length} sessions={sessions} maxBarHeight={MAX_BAR_HEIGHT} />
       <Row gap={8} justify="space-between" isWrapping>
         <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
           {t('reports.chart.hint')}

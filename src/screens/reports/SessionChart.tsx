@@ -27,9 +27,10 @@ export function SessionChart({ sessions, maxBarHeight }: SessionChartProps): Rea
   const counts = sessions.map(({ checkInCount }) => checkInCount);
   const heightPerCheckIn = maxBarHeight / Math.max(...counts, 1);
   const isScrolling = sessions.length * MIN_SLOT_WIDTH > width;
-  const slotWidth = isScrolling ? DATED_SLOT_WIDTH : width / sessions.length;
+  // Only whole bars show, because a clipped count reads as another number.
+  const visibleCount = isScrolling ? Math.floor(width / DATED_SLOT_WIDTH) : sessions.length;
+  const slotWidth = width / visibleCount;
   const showsDates = slotWidth >= DATED_SLOT_WIDTH;
-  const visibleCount = width / slotWidth;
 
   function renderBar(session: ReportSession): ReactElement {
     return (
@@ -69,6 +70,7 @@ export function SessionChart({ sessions, maxBarHeight }: SessionChartProps): Rea
             onScroll={({ nativeEvent }) =>
               setHiddenLatestCount(Math.round(nativeEvent.contentOffset.x / slotWidth))
             }
+            snapToInterval={slotWidth}
             windowSize={5}
             showsHorizontalScrollIndicator={false}
             style={{ height: maxBarHeight + SIZES.compactButton }}

@@ -17,7 +17,6 @@ export const AUDIT_ENTITY_TYPES = [
   'team',
   'duty',
   'notification',
-  'import',
   'report',
   'organisation',
 ] as const;

@@ -81,6 +81,15 @@ export function hasProfileAdditions(additions: ChildDetails): boolean {
   return hasMedicalFlag || groupNames.length + allergies.length + medicalNotes.length > 0;
 }
 
+/** The addresses that the row invites if invitations are on. Adults who are left out get none. */
+export function listInviteeEmails(row: PlannedRow, decision: RowDecision | undefined): string[] {
+  const mode = buildRowRequest(row, decision)?.mode;
+  const omittedGuardians = mode === 'update' ? row.match?.additions.guardians : [];
+  return mode === undefined
+    ? []
+    : row.invitableEmails.filter(email => !omittedGuardians?.some(adult => adult.email === email));
+}
+
 /** The outcome that `importParticipants` gives the row if the roster stays as it was at the preview. */
 export function predictOutcome(
   row: PlannedRow,
@@ -98,7 +107,7 @@ export function predictOutcome(
   const isChangedByOptions =
     row.match.rowNumber === null &&
     ((options.usesGuardianAsEmergencyContact && row.lacksEmergencyContact) ||
-      (options.sendsInvitations && row.status !== 'new_adults' && row.invitableEmails.length > 0));
+      (options.sendsInvitations && listInviteeEmails(row, decision).length > 0));
   return mode === 'update_with_adults' ||
     hasProfileAdditions(row.match.additions) ||
     isChangedByOptions

@@ -1,0 +1,10 @@
+import type { Membership } from '@kinlatch/domain/entities/membership';
+import type { QueryState } from './query-state';
+import { useCollection } from './useFirestore';
+import { useSession } from './useSession';
+
+/** Every membership of the open organisation, whatever its role and status. For administrators only. */
+export function useAllMembers(): QueryState<Membership[]> {
+  const { orgId } = useSession();
+  return useCollection('memberships', { where: [['orgId', '==', orgId]] });
+}
