@@ -14,13 +14,14 @@ import { getCorrectedTime } from '../services/time/server-clock';
 import { useArrivalSchedule } from './useArrivalSchedule';
 import { useDutySchedule } from './useDutySchedule';
 import { useInbox } from './useInbox';
+import { useIsAppActive } from './useIsAppActive';
 import { usePermission } from './usePermission';
 import { usePreferences } from './usePreferences';
 import { useScope } from './useScope';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
-/** Older items arrived while the app was closed. They wait in the inbox instead of sounding at launch. */
+/** Older items arrived while the app was closed. They wait in the inbox instead of being displayed at launch. */
 const MAX_DISPLAY_AGE_MS = 10 * MINUTE_MS;
 
 const DISPLAY_LOG_KEY: StorageKey<DisplayLog> = {
@@ -66,6 +67,8 @@ export function useLocalNotifications(): void {
   const scope = useScope();
   const candidates = useDisplayCandidates();
   const isPermitted = usePermission('notifications').status === 'granted';
+  // The phone holds only the nearest reminders, so each return to the foreground schedules again.
+  const isAppActive = useIsAppActive();
   const scheduleJson = useRef<string | null>(null);
 
   useEffect(() => {
@@ -83,5 +86,5 @@ export function useLocalNotifications(): void {
     for (const notification of toDisplay) {
       notifications.displayNotification(notification).catch(crashReporter.reportError);
     }
-  }, [storage, clock, notifications, crashReporter, scope, candidates, isPermitted]);
+  }, [storage, clock, notifications, crashReporter, scope, candidates, isPermitted, isAppActive]);
 }

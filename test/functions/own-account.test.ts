@@ -8,6 +8,7 @@ import {
   listDocuments,
   readDocument,
 } from '../../dev/factories/organisations';
+import { buildRestriction } from '../../dev/factories/restrictions';
 import { buildGuardian, buildPickupContact, createParticipant } from '../../dev/factories/roster';
 import { createEmailPushGateway } from '../../functions/src/notifications/email-push-gateway';
 import { listAuthorisedCollectors } from '../../packages/domain/src/rules/collectors';
@@ -30,11 +31,6 @@ const deleteAccount = (user, overrides = {}) =>
 const readContacts = (org, { id }) => readDocument(org, 'participantContacts', id);
 const hasAuthUser = async ({ userId }) =>
   (await backend.auth.getUsers([{ uid: userId }])).users.length > 0;
-
-function buildRestriction(fields) {
-  const defaults = { name: 'A. R.', phone: null, userId: null, photoId: null, validTo: null };
-  return { id: randomUUID(), ...defaults, ...fields };
-}
 
 /** A child whose only guardian, `parent`, has the restriction that `getFields(parent)` describes. */
 async function createRestrictedFixture(getFields) {

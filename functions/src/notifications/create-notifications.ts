@@ -10,8 +10,6 @@ import { isForInvitee } from '@kinlatch/domain/rules/notifications';
 import type { OrgContext } from '../actions/context';
 import { createLocaliser, type Localiser } from '../i18n/localiser';
 
-export { getNotificationId };
-
 export interface NotificationRequest extends Pick<UserNotification, 'kind' | 'refType' | 'refId'> {
   userIds: readonly string[];
   isUrgent?: boolean;

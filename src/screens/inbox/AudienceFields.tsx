@@ -2,7 +2,7 @@ import type { ActionInput, ParsedInput } from '@kinlatch/domain/actions';
 import { AUDIENCE_KINDS } from '@kinlatch/domain/contracts/notifications';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { Banner } from '../../components/feedback/Banner';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { FormSelectField } from '../../components/forms/FormSelectField';
@@ -20,6 +20,7 @@ interface AudienceFieldsProps {
 export function AudienceFields({ form }: AudienceFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, setValue, clearErrors } = form;
+  const { errors } = useFormState({ control, name: 'audience' });
   const { kind, id = null } = useWatch({ control, name: 'audience' });
   const choicesQuery = useCollection(
     kind === 'team' ? 'teams' : 'groups',
@@ -45,7 +46,11 @@ export function AudienceFields({ form }: AudienceFieldsProps): ReactElement {
         <QueryView query={choicesQuery} skeleton={<ListSkeleton rowCount={1} />}>
           {choices =>
             choices.length === 0 ? (
-              <Banner tone="info" icon={Info} message={t(`inbox.announcement.noOptions.${kind}`)} />
+              <Banner
+                tone={errors.audience ? 'danger' : 'info'}
+                icon={Info}
+                message={t(`inbox.announcement.noOptions.${kind}`)}
+              />
             ) : (
               <FormSelectField
                 control={control}

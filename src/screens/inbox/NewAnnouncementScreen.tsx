@@ -4,14 +4,13 @@ import {
 } from '@kinlatch/domain/contracts/notifications';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useToast } from '../../components/feedback/ToastProvider';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { SwitchRow } from '../../components/inputs/SwitchRow';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useServices } from '../../hooks/useServices';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import { FormScreen } from '../shared/FormScreen';
@@ -19,8 +18,7 @@ import { AudienceFields } from './AudienceFields';
 
 export function NewAnnouncementScreen(): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useServices();
-  const showToast = useToast();
+  const showSuccess = useSuccessFeedback();
   const requestConfirmation = useConfirmation();
   const sendAnnouncement = useAction('sendAnnouncement');
   const form = useValidatedForm(notificationContracts.sendAnnouncement.input, {
@@ -41,8 +39,7 @@ export function NewAnnouncementScreen(): ReactElement {
     });
     const result = isConfirmed ? await sendAnnouncement.run(values) : null;
     if (result?.isSuccess) {
-      haptics.playFeedback('success');
-      showToast({ message: t('inbox.announcement.sent', { count: result.output.recipientCount }) });
+      showSuccess(t('inbox.announcement.sent', { count: result.output.recipientCount }));
       leaveScreen();
     }
   });

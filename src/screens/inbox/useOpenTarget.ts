@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useToast } from '../../components/feedback/ToastProvider';
+import { useCurrentEvents } from '../../hooks/useCurrentEvents';
 import { useOwnChildren } from '../../hooks/useOwnChildren';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
@@ -8,6 +9,7 @@ import { useTranslation } from '../../i18n/use-translation';
 import type { NotificationTarget } from '../../services/device/notification-service';
 import { fetchDocument } from '../../services/firebase/firestore-access';
 import { captureResult } from '../../services/firebase/request-error';
+import { getCorrectedTime } from '../../services/time/server-clock';
 import { getAlertRoute } from '../home/alert-route';
 
 /** Returns a function that opens what a notification of the open organisation refers to. */
@@ -15,11 +17,12 @@ export function useOpenTarget(): (target: NotificationTarget) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { firestore } = useServices().firebase;
+  const services = useServices();
+  const { firestore } = services.firebase;
   const { orgId, isStaff, membership } = useSession();
   const ownChildren = useOwnChildren().data;
+  const currentEvents = useCurrentEvents().data;
 
-  /** Where a family member goes for a subject whose screen is for staff. */
   function openChildrenTab(): void {
     navigation.navigate('Tabs', { screen: 'ChildrenTab' }, { pop: true });
   }
@@ -30,6 +33,16 @@ export function useOpenTarget(): (target: NotificationTarget) => Promise<void> {
     return isStaff || isGuardian
       ? navigation.navigate('ParticipantDetail', { participantId })
       : openChildrenTab();
+  }
+
+  /** A guardian's notification about an event that is still to come is its arrival reminder, which leads to self check-in. */
+  function openEvent(eventId: string): void {
+    const event = currentEvents?.find(({ id }) => id === eventId);
+    const isPending = event?.cancelledAt === null && event.endsAt >= getCorrectedTime(services);
+    if (!isPending || !ownChildren?.length) {
+      return navigation.navigate('EventDetail', { eventId });
+    }
+    return isStaff ? navigation.navigate('MyChildren') : openChildrenTab();
   }
 
   async function openAlert(alertId: string): Promise<void> {
@@ -55,7 +68,7 @@ export function useOpenTarget(): (target: NotificationTarget) => Promise<void> {
       case 'participant':
         return openParticipant(refId);
       case 'event':
-        return isStaff ? navigation.navigate('EventDetail', { eventId: refId }) : openChildrenTab();
+        return openEvent(refId);
       case 'duty':
         return isStaff ? navigation.navigate('DutyDetail', { dutyId: refId }) : openChildrenTab();
       case 'alert':

@@ -1,12 +1,14 @@
 import { brandColorSchema, brandingSchema } from '@kinlatch/domain/contracts/organisations';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useToast } from '../../components/feedback/ToastProvider';
+import { StyleSheet, View } from 'react-native';
 import { FormTextField, NAME_INPUT_PROPS } from '../../components/forms/FormTextField';
+import { Row } from '../../components/layout/Stack';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { useSession } from '../../hooks/useSession';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import { toPhotoUri } from '../../services/photos/photo-cache';
@@ -21,7 +23,7 @@ function parseHexColor(text: string): string {
 
 export function BrandingScreen(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showSuccess = useSuccessFeedback();
   const { organisation } = useSession();
   const updateOrganisation = useAction('updateOrganisation');
   const { control, handleSubmit, setValue, formState } = useValidatedForm(brandingSchema, {
@@ -37,7 +39,7 @@ export function BrandingScreen(): ReactElement {
 
   const submitBranding = handleSubmit(async values => {
     if ((await updateOrganisation.run(values)).isSuccess) {
-      showToast({ message: t('settings.branding.saved') });
+      showSuccess(t('settings.branding.saved'));
       leaveScreen();
     }
   });
@@ -53,6 +55,23 @@ export function BrandingScreen(): ReactElement {
         brandColor={brandColor ?? organisation.brandColor}
         logoUri={logoUri}
       />
+      <Row gap={16} justify="center" isWrapping>
+        <PhotoField
+          control={control}
+          name="logo"
+          shape="square"
+          currentPhotoId={organisation.logoPhotoId}
+          label={t(logoUri ? 'settings.branding.changeLogo' : 'settings.branding.addLogo')}
+        />
+        <View style={styles.name}>
+          <FormTextField
+            {...NAME_INPUT_PROPS}
+            control={control}
+            name="name"
+            label={t('settings.branding.name')}
+          />
+        </View>
+      </Row>
       <SwatchPicker
         value={brandColor ?? typedColor}
         onChange={color =>
@@ -68,19 +87,8 @@ export function BrandingScreen(): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormTextField
-        {...NAME_INPUT_PROPS}
-        control={control}
-        name="name"
-        label={t('settings.branding.name')}
-      />
-      <PhotoField
-        control={control}
-        name="logo"
-        shape="square"
-        currentPhotoId={organisation.logoPhotoId}
-        label={t(logoUri ? 'settings.branding.changeLogo' : 'settings.branding.addLogo')}
-      />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, flexBasis: 200 } });

@@ -6,7 +6,6 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow, type ListRowProps } from '../../components/lists/ListRow';
 import { SectionHeader } from '../../components/lists/SectionHeader';
 import { IconTile } from '../../components/media/IconTile';
-import { useOwnChildren } from '../../hooks/useOwnChildren';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import { KIND_APPEARANCES } from '../inbox/notification-appearance';
@@ -18,9 +17,7 @@ import { usePreferenceEditor } from './usePreferenceEditor';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isStaff, membership } = useSession();
-  const hasChildren = Boolean(useOwnChildren().data?.length);
-  const isParent = hasChildren || membership.role === 'parent';
+  const { isStaff } = useSession();
   const { preferences, isDisabled, savePreferences } = usePreferenceEditor();
 
   function describeKind(kind: keyof typeof KIND_APPEARANCES): ListRowProps {
@@ -49,8 +46,8 @@ export function NotificationSettingsScreen(): ReactElement {
       <NotificationPermissionBanner showsDenial />
       <SectionHeader title={t('settings.notifications.section')} />
       <ListGroup>
-        {(isParent || !isStaff) && renderSwitch('pickup')}
-        {isParent && renderSwitch('arrival')}
+        {renderSwitch('pickup')}
+        {renderSwitch('arrival')}
         {isStaff && renderSwitch('duty')}
         {renderSwitch('general')}
         <ListRow
@@ -59,7 +56,7 @@ export function NotificationSettingsScreen(): ReactElement {
         />
       </ListGroup>
       <Footnote text={t('settings.notifications.inboxHint')} />
-      {isParent && <LocationSection />}
+      <LocationSection />
     </Screen>
   );
 }

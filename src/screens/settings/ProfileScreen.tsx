@@ -1,7 +1,6 @@
 import { organisationContracts } from '@kinlatch/domain/contracts/organisations';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { useToast } from '../../components/feedback/ToastProvider';
 import { FormTextField, NAME_INPUT_PROPS } from '../../components/forms/FormTextField';
 import { Card } from '../../components/lists/Card';
 import { ListGroup } from '../../components/lists/ListGroup';
@@ -10,7 +9,9 @@ import { IconTile } from '../../components/media/IconTile';
 import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsCollector } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import { FormPhoneField } from '../shared/FormPhoneField';
@@ -19,8 +20,9 @@ import { PhotoField } from '../shared/PhotoField';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showSuccess = useSuccessFeedback();
   const { membership, organisation } = useSession();
+  const isCollector = useIsCollector();
   const updateProfile = useAction('updateProfile');
   const { control, handleSubmit, formState } = useValidatedForm(
     organisationContracts.updateProfile.input,
@@ -30,7 +32,7 @@ export function ProfileScreen(): ReactElement {
 
   const submitProfile = handleSubmit(async values => {
     if ((await updateProfile.run(values)).isSuccess) {
-      showToast({ message: t('settings.profile.saved') });
+      showSuccess(t('settings.profile.saved'));
       leaveScreen();
     }
   });
@@ -60,7 +62,7 @@ export function ProfileScreen(): ReactElement {
         label={t('common.fields.phone')}
         hint={t('settings.profile.scope', { organisationName: organisation.name })}
         autoComplete="tel"
-        isOptional
+        isOptional={!isCollector}
       />
       <ListGroup>
         <ListRow

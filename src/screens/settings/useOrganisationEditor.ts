@@ -1,8 +1,8 @@
 import type { ActionInput } from '@kinlatch/domain/actions';
 import { useState } from 'react';
-import { useToast } from '../../components/feedback/ToastProvider';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../i18n/use-translation';
 import type { RequestError } from '../../services/firebase/request-error';
 
@@ -18,7 +18,7 @@ interface OrganisationEditor {
 /** Saves one setting at a time, and keeps a failed change for a retry. */
 export function useOrganisationEditor(): OrganisationEditor {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showSuccess = useSuccessFeedback();
   const isOnline = useIsOnline();
   const { run, isRunning, error } = useAction('updateOrganisation');
   const [latestChange, setLatestChange] = useState<OrganisationChange>({});
@@ -26,7 +26,7 @@ export function useOrganisationEditor(): OrganisationEditor {
   async function saveChange(change: OrganisationChange): Promise<void> {
     setLatestChange(change);
     if ((await run(change)).isSuccess) {
-      showToast({ message: t('settings.saved') });
+      showSuccess(t('settings.saved'));
     }
   }
 

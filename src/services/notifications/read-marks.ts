@@ -1,11 +1,15 @@
 import type { QuerySpec } from '@kinlatch/domain/collections';
-import { getDocsFromServer } from 'firebase/firestore';
+import { splitIntoChunks } from '@kinlatch/domain/lists';
+import { getDocsFromServer, writeBatch } from 'firebase/firestore';
 import type { AppServices } from '../app-services';
 import type { NotificationTarget } from '../device/notification-service';
 import { buildQuery } from '../firebase/firestore-access';
 import { writeReadMark } from '../firebase/owner-writes';
 import { captureResult, type RequestResult } from '../firebase/request-error';
 import { getCorrectedTime } from '../time/server-clock';
+
+/** A batch produces one snapshot, where separate writes would render the inbox once each. */
+const READ_MARK_BATCH_SIZE = 200;
 
 type NotificationFilters = NonNullable<QuerySpec<'notifications'>['where']>;
 
@@ -24,7 +28,11 @@ async function markMatchesAsRead(
   const { firestore } = services.firebase;
   const matches = await getDocsFromServer(buildQuery(firestore, orgId, 'notifications', { where }));
   const readAt = getCorrectedTime(services);
-  await Promise.all(matches.docs.map(({ id }) => writeReadMark(firestore, orgId, id, readAt)));
+  for (const documents of splitIntoChunks(matches.docs, READ_MARK_BATCH_SIZE)) {
+    const batch = writeBatch(firestore);
+    documents.forEach(({ ref }) => batch.update(ref, { readAt }));
+    await batch.commit();
+  }
 }
 
 /** Offline, the write waits for a connection. A refused write leaves the notification unread. */
