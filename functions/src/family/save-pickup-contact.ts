@@ -52,16 +52,20 @@ async function linkMember(
   });
 }
 
+/** Checks the stored record too, so that editing a restricted contact cannot detach them from the restriction. */
 function assertUnrestricted(
   { today }: ActionContext,
-  { contacts }: ParticipantRecord,
+  record: ParticipantRecord,
   { id, name, phone }: Input,
   member: Membership | null,
 ): void {
-  if (
-    isRestricted(contacts, { name, phone, userId: null }, today) ||
-    (member && isRestricted(contacts, { ...member, name: member.displayName }, today))
-  ) {
+  const { contacts } = record;
+  const identities = [
+    { name, phone, userId: null },
+    member && { ...member, name: member.displayName },
+    findPickupContact(record, id),
+  ];
+  if (identities.some(identity => identity && isRestricted(contacts, identity, today))) {
     throw new RefusalError(
       'contact_restricted',
       `pickup contact ${id} cannot be saved for participant ${contacts.id}`,

@@ -1,12 +1,13 @@
+import { buildEmptyContacts } from '@kinlatch/domain/entities/contacts';
 import type { PickupContactList } from '@kinlatch/domain/entities/family';
-import { haveCommonGuardian } from '@kinlatch/domain/rules/participant-contacts';
+import type { Participant } from '@kinlatch/domain/entities/participant';
 import { summarisePickupContacts } from '@kinlatch/domain/rules/pickup-contacts';
-import { useCallback, useMemo } from 'react';
 import type { QueryState } from '../../hooks/query-state';
 import { useActionQuery } from '../../hooks/useActionQuery';
 import { useToday } from '../../hooks/useNow';
 import { useRoster } from '../../hooks/useRoster';
 import { useSession } from '../../hooks/useSession';
+import { useSiblings } from '../../hooks/useSiblings';
 
 /** The pickup contacts of the user's own children. Available offline. */
 export function useOwnPickupContacts(isEnabled = true): QueryState<PickupContactList> {
@@ -23,32 +24,26 @@ export function usePickupContacts(
   const ownQuery = useOwnPickupContacts(!isStaff);
   const rosterQuery = useRoster();
   const { participantsById, contactsById } = rosterQuery.data ?? {};
+  const siblings = useSiblings(participantId);
   const today = useToday();
 
-  const isEditable = useCallback(
-    (id: string) => isAdmin || (participantsById?.[id]?.guardianUserIds.includes(userId) ?? false),
-    [isAdmin, participantsById, userId],
-  );
-  const data = useMemo(() => {
-    if (!participantsById || !contactsById) {
-      return undefined;
-    }
-    const ownContacts = contactsById[participantId];
-    const records = Object.values(contactsById).flatMap(contacts => {
-      const participant = participantsById[contacts.id];
-      const isEditableSibling =
-        ownContacts &&
-        !participant?.archived &&
-        isEditable(contacts.id) &&
-        haveCommonGuardian(ownContacts.guardians, contacts.guardians);
-      return participant && (contacts === ownContacts || isEditableSibling)
-        ? [{ participant, contacts }]
-        : [];
-    });
-    return summarisePickupContacts(records, today);
-  }, [participantsById, contactsById, participantId, isEditable, today]);
+  const isEditable = ({ guardianUserIds }: Participant): boolean =>
+    isAdmin || guardianUserIds.includes(userId);
 
-  return isStaff
-    ? { ...rosterQuery, data, canEdit: isEditable(participantId) }
-    : { ...ownQuery, canEdit: true };
+  if (!isStaff) {
+    return { ...ownQuery, canEdit: true };
+  }
+  const participant = participantsById?.[participantId];
+  if (!participant) {
+    return { ...rosterQuery, data: undefined, canEdit: false };
+  }
+  const records = [participant, ...siblings.filter(isEditable)].map(child => ({
+    participant: child,
+    contacts: contactsById?.[child.id] ?? buildEmptyContacts(child.orgId, child.id),
+  }));
+  return {
+    ...rosterQuery,
+    data: summarisePickupContacts(records, today),
+    canEdit: isEditable(participant),
+  };
 }
