@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirmation } from '../components/sheets/ConfirmationProvider';
-import { useTranslation } from '../i18n/use-translation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
  * Asks before the user leaves a form that has unsaved changes. Returns a function that
@@ -9,21 +8,11 @@ import { useTranslation } from '../i18n/use-translation';
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate?: () => void) => void {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { t } = useTranslation();
+  const confirmDiscard = useDiscardConfirmation();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed =
-      isLeavingAllowed.current ||
-      (await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
+    if (isLeavingAllowed.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/buttons/Button';
 import { Screen, type ScreenFrameProps } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import { useTranslation } from '../../i18n/use-translation';
 import type { RequestError } from '../../services/firebase/request-error';
-import { ErrorBanner } from './ErrorBanner';
 import { OfflineBanner } from './OfflineBanner';
+import { SubmitButton } from './SubmitButton';
 
 interface FormScreenProps extends Omit<ScreenFrameProps, 'footer' | 'layout'> {
   /** The action that `onSubmit` runs. */
@@ -27,14 +26,11 @@ export function FormScreen({
     <Screen
       {...screenProps}
       footer={
-        <>
-          <ErrorBanner error={request.error} onRetry={onSubmit} />
-          <Button
-            label={submitLabel ?? t('common.save')}
-            isBusy={request.isRunning}
-            onPress={onSubmit}
-          />
-        </>
+        <SubmitButton
+          label={submitLabel ?? t('common.save')}
+          request={request}
+          onSubmit={onSubmit}
+        />
       }
     >
       <OfflineBanner message={t('common.offline.form')} />

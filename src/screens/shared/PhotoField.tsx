@@ -25,6 +25,8 @@ interface PhotoFieldProps<Values extends FieldValues, Output>
   extends FormFieldProps<Values, Output>, Pick<AvatarProps, 'shape'> {
   /** The stored photo, shown until the user changes it. */
   currentPhotoId: string | null;
+  /** The stored photo, when it comes from an action instead of Firestore. */
+  currentPhotoUri?: string | null;
   /** Replaces "Add photo" and "Change photo". */
   label?: string;
 }
@@ -34,6 +36,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   control,
   name,
   currentPhotoId,
+  currentPhotoUri = null,
   shape,
   label,
 }: PhotoFieldProps<Values, Output>): ReactElement {
@@ -43,8 +46,9 @@ export function PhotoField<Values extends FieldValues, Output>({
   const showToast = useToast();
   const { value: change, onChange } = useFormField<PhotoChange, Values, Output>({ control, name });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const storedUri = usePhotoUri(change === null ? currentPhotoId : null);
-  const photoUri = change?.kind === 'replace' ? toPhotoUri(change.jpegBase64) : storedUri;
+  const storedUri = usePhotoUri(currentPhotoId) ?? currentPhotoUri;
+  const changedUri = change?.kind === 'replace' ? toPhotoUri(change.jpegBase64) : null;
+  const photoUri = change === null ? storedUri : changedUri;
   const buttonLabel = label ?? t(photoUri ? 'common.photo.change' : 'common.photo.add');
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
