@@ -24,6 +24,7 @@ export async function startCallableServer(
   { port = 0, extraCallables }: CallableServerOptions = {},
 ): Promise<CallableServer> {
   const { requestCode, verifyCode, executeAction } = createFunctions(() => dependencies);
+  const runningHandlers = new Set<unknown>();
   const application = express().use(express.json({ limit: '32mb' }));
   for (const [name, callable] of Object.entries({
     requestCode,
@@ -31,7 +32,12 @@ export async function startCallableServer(
     executeAction,
     ...extraCallables,
   })) {
-    application.all(`/${name}`, (request, response) => callable(request as Request, response));
+    application.all(`/${name}`, async (request, response) => {
+      const handler = callable(request as Request, response);
+      runningHandlers.add(handler);
+      await handler;
+      runningHandlers.delete(handler);
+    });
   }
   const server = application.listen(port, DEV_HOST);
   await once(server, 'listening');
@@ -40,6 +46,7 @@ export async function startCallableServer(
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');
+      await Promise.all(runningHandlers);
     },
   };
 }
