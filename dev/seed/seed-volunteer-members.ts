@@ -8,11 +8,11 @@ import { seedMember } from './seed-people';
 const VOLUNTEER_PROFILES = {
   marcus: ['Marcus Bell', 'short'],
   jo: ['Jo Hartley', 'long'],
-  ruth: ['Ruth Okoye', 'buns'],
+  ruth: ['Ruth Okoye', 'curly'],
   elena: ['Elena Costa', 'long'],
-  ken: ['Ken Tanaka', 'short'],
+  ken: ['Ken Sato', 'short'],
   omar: ['Omar Haddad', 'curly'],
-  beth: ['Beth Lindqvist', 'buns'],
+  beth: ['Beth Lindqvist', 'long'],
   paul: ['Paul Devlin', 'short'],
 } satisfies Record<string, [displayName: string, hairStyle: HairStyle]>;
 

@@ -61,6 +61,7 @@ export async function seedVolunteers(church: DemoChurch): Promise<void> {
   const welcome = [grace, ken, omar, beth, sam];
   const nurseryId = await createTeam(church, [...nursery, paul], 'Nursery team');
   const welcomeId = await createTeam(church, welcome, 'Welcome team');
+  await createTeam(church, [ruth, omar, jo], 'Midweek team');
 
   await seedVolunteerRecords(church, volunteers, nextSunday.startsAt);
   await Promise.all([

@@ -41,6 +41,9 @@ export const scenarios: ScenarioTable = {
     await openNextSunday(app, church);
     await app.pressControl(/^Helper, Jo/);
     await app.captureScreen('duty-declined');
+    await app.pressControl('Choose someone');
+    await app.waitForText('Not free');
+    await app.pressControl('Close');
     await app.pressControl('More options');
     await app.captureScreen('duty-menu');
     await app.pressControl('Close');
@@ -50,7 +53,7 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('duty-form-invalid');
     await app.pressControl('Helper');
     await app.pressControl(/^Person, /);
-    await app.pressControl(/^Ken Tanaka/);
+    await app.pressControl(/^Ken Sato/);
     await app.captureScreen('duty-form');
   },
 
@@ -75,6 +78,8 @@ export const scenarios: ScenarioTable = {
     await app.pressControl(/^Background check/);
     await app.captureScreen('person-check');
     await app.pressControl('Close');
+    await app.pressControl('Duties');
+    await app.captureScreen('person-duties');
     await app.pressControl('History');
     await app.captureScreen('person-history');
   },
@@ -93,7 +98,7 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('mine-open');
     await app.pressControl('Away');
     await app.captureScreen('mine-away');
-    await app.pressControl('Next');
+    await app.pressControl('Upcoming');
     await app.setOnline(false);
     await app.captureScreen('mine-offline');
     await app.setOnline(true);

@@ -6,6 +6,7 @@ import type { OrgContext } from '../actions/context';
 import { recordAudit } from '../audit/record-audit';
 import { saveContacts } from '../contacts/save-contacts';
 import { listLinkedContacts } from '../contacts/update-linked-contacts';
+import { copyRestrictionsToRecords } from '../organisations/preserve-restrictions';
 
 /**
  * Turns the member's contact records that match `shouldUnlink` into records of an adult without an
@@ -24,12 +25,14 @@ export async function unlinkContactRecords(
       ? {
           ...record,
           userId: null,
-          memberStatus: null,
+          // Deleting a suspended account must not make its holder a collector again.
+          memberStatus: record.memberStatus === 'suspended' ? 'suspended' : null,
           email: null,
           photoId: record.photoId === photoId ? null : record.photoId,
         }
       : record;
 
+  await copyRestrictionsToRecords(context, userId);
   const participants: Participant[] = [];
   for (const contacts of await listLinkedContacts(context, userId)) {
     const records = listCollectors(contacts).filter(isMatch);

@@ -3,13 +3,13 @@ import type { ActionOutput, ParsedInput } from '@kinlatch/domain/actions';
 import { MAX_COPIED_DUTIES } from '@kinlatch/domain/contracts/volunteers';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { buildDuty, type Duty } from '@kinlatch/domain/entities/volunteers';
-import { groupByKey } from '@kinlatch/domain/lists';
 import {
   assignDuty,
   getNextSortIndex,
   listCopyTargets,
   listMissingDuties,
   reopenDuty,
+  sortDuties,
 } from '@kinlatch/domain/rules/duties';
 import {
   getDutyDates,
@@ -20,7 +20,7 @@ import type { ActionContext } from '../actions/context';
 import { RefusalError } from '../actions/refusal-error';
 import { loadAssigneeSchedules } from './check-assignments';
 import { notifyAssignees } from './duty-notifications';
-import { listEventDuties } from './list-event-duties';
+import { loadDutiesByEvent } from './load-duties-by-event';
 import { assertDutyCount } from './save-duty';
 import { writeDuty } from './write-duty';
 
@@ -30,11 +30,7 @@ async function buildCopies(
   sourceDuties: Duty[],
   targets: OrgEvent[],
 ): Promise<Duty[]> {
-  const targetIds = targets.map(({ id }) => id);
-  const dutiesByEventId = groupByKey(
-    await listEventDuties(context, targetIds),
-    ({ eventId }) => eventId,
-  );
+  const dutiesByEventId = await loadDutiesByEvent(context, targets);
   return targets.flatMap(event => {
     const existing = dutiesByEventId.get(event.id) ?? [];
     const missing = listMissingDuties(sourceDuties, existing);
@@ -65,7 +61,7 @@ export async function copyDuties(
   const { store, now } = context;
   const [source, duties] = await Promise.all([
     store.getOrRefuse('events', eventId),
-    listEventDuties(context, [eventId]),
+    store.query('duties', { where: [['eventId', '==', eventId]] }).then(sortDuties),
   ]);
   if (source.seriesId === null) {
     throw new RefusalError('invalid_input', `event ${eventId} has no seriesId`);

@@ -1,11 +1,10 @@
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { type Duty, getDutyEventFields } from '@kinlatch/domain/entities/volunteers';
-import { groupByKey } from '@kinlatch/domain/lists';
 import { getRemindAt, isDutyPending, reopenDuty } from '@kinlatch/domain/rules/duties';
 import { getBackgroundCheckStatus, getDutyDates } from '@kinlatch/domain/rules/duty-assignment';
 import type { OrgContext } from '../actions/context';
 import { type AssigneeNotice, notifyAssignees, notifyCoordinators } from './duty-notifications';
-import { listEventDuties } from './list-event-duties';
+import { loadDutiesByEvent } from './load-duties-by-event';
 import { writeDuty } from './write-duty';
 
 interface EventChange {
@@ -60,11 +59,7 @@ export async function syncEventDuties(
   const events = changes
     .filter(({ before, after }) => SYNCED_FIELDS.some(field => before[field] !== after[field]))
     .map(({ after }) => after);
-  const eventIds = events.map(({ id }) => id);
-  const dutiesByEventId = groupByKey(
-    await listEventDuties(context, eventIds),
-    duty => duty.eventId,
-  );
+  const dutiesByEventId = await loadDutiesByEvent(context, events);
   const updates = await Promise.all(
     events.flatMap(event =>
       (dutiesByEventId.get(event.id) ?? []).map(duty => getDutyUpdate(context, duty, event)),

@@ -16,9 +16,9 @@ import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
 import { joinDetails } from '../../utils/join-details';
+import { FilterChip } from '../reports/FilterChip';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryView } from '../shared/QueryView';
-import { MemberFilterChip } from './MemberFilterChip';
 import { MemberRow } from './MemberRow';
 import { NoMemberMatches } from './NoMemberMatches';
 import { useMemberSearch } from './useMemberSearch';
@@ -64,7 +64,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
         onChangeText={setSearchText}
       />
       <ChipRow>
-        <MemberFilterChip
+        <FilterChip
           title={t('members.filters.role')}
           options={[
             { value: null, label: t('members.filters.allRoles') },
@@ -73,7 +73,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
           value={role}
           onChange={setRole}
         />
-        <MemberFilterChip
+        <FilterChip
           title={t('members.filters.status')}
           options={[
             { value: null, label: t('members.filters.anyStatus') },

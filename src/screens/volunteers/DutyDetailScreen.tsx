@@ -7,7 +7,6 @@ import {
 } from '@kinlatch/domain/rules/duties';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '../../components/buttons/Button';
 import { Badge } from '../../components/feedback/Badge';
 import { Banner } from '../../components/feedback/Banner';
 import { Screen } from '../../components/layout/Screen';
@@ -23,6 +22,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { DateTile } from '../events/DateTile';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryScreen } from '../shared/QueryScreen';
+import { ChooseAssigneeButton } from './ChooseAssigneeButton';
 import { getDutyBadge } from './duty-badges';
 import { DutyColleagues } from './DutyColleagues';
 import { DutyFacts } from './DutyFacts';
@@ -33,7 +33,7 @@ import { TakeDutyButton } from './TakeDutyButton';
 import { useStaffLookup } from './useStaffLookup';
 import { useTeams } from './useTeams';
 
-export function DutyDetailScreen({ navigation, route }: ScreenProps<'DutyDetail'>): ReactElement {
+export function DutyDetailScreen({ route }: ScreenProps<'DutyDetail'>): ReactElement {
   const { dutyId } = route.params;
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
@@ -59,15 +59,7 @@ export function DutyDetailScreen({ navigation, route }: ScreenProps<'DutyDetail'
       );
     }
     if (isAdmin && (isDutyFillable(duty, now) || isDutyExpected(duty, now))) {
-      return (
-        <Button
-          variant={duty.userId === null ? 'primary' : 'tinted'}
-          label={t(
-            duty.userId === null ? 'volunteers.picker.title' : 'volunteers.duty.changePerson',
-          )}
-          onPress={() => navigation.navigate('DutyEdit', { eventId: duty.eventId, dutyId })}
-        />
-      );
+      return <ChooseAssigneeButton duty={duty} />;
     }
     const canTake = isDutyFillable(duty, now) && isInDutyTeam(duty, teams, userId);
     return canTake && <TakeDutyButton duty={duty} label={t('volunteers.take.long')} />;
@@ -87,7 +79,7 @@ export function DutyDetailScreen({ navigation, route }: ScreenProps<'DutyDetail'
               instant={duty.eventStartsAt}
               tone={duty.status === 'cancelled' ? 'neutral' : 'primary'}
             />
-            <Stack gap={2} align="flex-start" isFlexible>
+            <Stack gap={3} align="flex-start" isFlexible>
               <Text role="heading" variant="title">
                 {duty.title}
               </Text>

@@ -11,7 +11,6 @@ import { useDocument } from '../../hooks/useFirestore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
-import { joinDetails } from '../../utils/join-details';
 import { MemberRow } from '../members/MemberRow';
 import { CallButton } from '../shared/CallButton';
 import { describeTeam } from './TeamCard';
@@ -30,6 +29,7 @@ export function DutyFacts({ duty, team, findStaff }: DutyFactsProps): ReactEleme
   const { formatTimeRange } = useFormatters();
   const { userId } = useSession();
   const locationName = useDocument('events', duty.eventId).data?.locationName;
+  const timeRange = formatTimeRange(duty.eventStartsAt, duty.eventEndsAt);
   const assignee = findStaff(duty.userId);
 
   function renderCallButton(member: Membership | undefined): ReactNode {
@@ -43,7 +43,7 @@ export function DutyFacts({ duty, team, findStaff }: DutyFactsProps): ReactEleme
       <ListRow
         leading={<IconTile icon={CalendarDays} tone="neutral" />}
         title={duty.eventName}
-        subtitle={joinDetails(formatTimeRange(duty.eventStartsAt, duty.eventEndsAt), locationName)}
+        subtitle={locationName ? `${timeRange}\n${locationName}` : timeRange}
         onPress={() => navigate('EventDetail', { eventId: duty.eventId })}
       />
       {assignee && (

@@ -30,7 +30,7 @@ const MAX_UNFILLED_EVENTS = 2;
 export function DutyReminders(): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatRelativeDay, formatTime } = useFormatters();
+  const { formatInstant } = useFormatters();
   const { userId, isAdmin, organisation } = useSession();
   const now = useNow();
   const today = useToday();
@@ -44,10 +44,7 @@ export function DutyReminders(): ReactElement | null {
 
   function describeEvent({ eventName, eventStartsAt }: DutyEventFields): string {
     const isToday = getCalendarDate(eventStartsAt, organisation.timezone) === today;
-    return joinDetails(
-      eventName,
-      isToday ? formatTime(eventStartsAt) : formatRelativeDay(eventStartsAt),
-    );
+    return joinDetails(eventName, formatInstant(eventStartsAt, isToday ? 'time' : 'shortDate'));
   }
 
   if (!query.data && !isOnline) {

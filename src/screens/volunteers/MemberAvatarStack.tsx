@@ -32,5 +32,5 @@ export function MemberAvatarStack({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   ring: { padding: 2, borderRadius: RADII.pill, backgroundColor: colors.surface },
-  overlapping: { marginLeft: -10 },
+  overlapping: { marginLeft: -6 },
 }));

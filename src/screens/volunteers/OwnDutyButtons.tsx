@@ -25,6 +25,8 @@ export function OwnDutyButtons({ duty, isCompact }: OwnDutyButtonsProps): ReactE
   const hasBegun = hasDutyBegun(duty, settings, now);
   const hasEnded = hasDutyEnded(duty, now);
   const needsAnswer = duty.status === 'assigned' && !hasEnded;
+  // A compact row has room for two buttons. The duty's page always offers to decline.
+  const canDecline = isCompact ? !hasBegun : !hasEnded;
   const size = { isCompact, isFlexible: true };
 
   function openStation(): void {
@@ -58,7 +60,7 @@ export function OwnDutyButtons({ duty, isCompact }: OwnDutyButtonsProps): ReactE
           label={t('volunteers.actions.markDone')}
         />
       )}
-      {!hasEnded && (
+      {canDecline && (
         <Button
           {...size}
           variant="neutral"

@@ -1,6 +1,7 @@
 import type { Membership } from '@kinlatch/domain/entities/membership';
 import type { Duty } from '@kinlatch/domain/entities/volunteers';
 import { sortByKey } from '@kinlatch/domain/lists';
+import { isInDutyTeam } from '@kinlatch/domain/rules/duties';
 import { isAssignmentRefused, isFreeToServe } from '@kinlatch/domain/rules/duty-assignment';
 import {
   type DutyCandidate,
@@ -22,8 +23,12 @@ import { useDutyText } from './useDutyText';
 
 const SECTIONS = ['free', 'notFree', 'outsideTeam'] as const;
 
-function getSection({ isInTeam, issues }: DutyCandidate): (typeof SECTIONS)[number] {
-  if (!isInTeam) {
+function getSection(
+  duty: Duty,
+  { teams }: Staffing,
+  { membership, issues }: DutyCandidate,
+): (typeof SECTIONS)[number] {
+  if (duty.teamId !== null && !isInDutyTeam(duty, teams, membership.userId)) {
     return 'outsideTeam';
   }
   return isFreeToServe(issues) ? 'free' : 'notFree';
@@ -47,13 +52,14 @@ export function PersonPickerSheet({
   const { formatStart, describeIssues, describeCandidate } = useDutyText();
   const requestConfirmation = useConfirmation();
   const [searchText, setSearchText] = useState('');
-  const candidates = useMemo(
-    () =>
-      sortByKey(listDutyCandidates(duty, staffing), candidate =>
-        SECTIONS.indexOf(getSection(candidate)),
-      ).map(candidate => ({ ...candidate, id: candidate.membership.id })),
-    [duty, staffing],
-  );
+  const candidates = useMemo(() => {
+    const rows = listDutyCandidates(duty, staffing).map(candidate => ({
+      ...candidate,
+      id: candidate.membership.id,
+      section: getSection(duty, staffing, candidate),
+    }));
+    return sortByKey(rows, ({ section }) => SECTIONS.indexOf(section));
+  }, [duty, staffing]);
   const memberships = useMemo(() => candidates.map(({ membership }) => membership), [candidates]);
   const searchMatches = new Set(useMemberSearch(memberships, searchText));
 
@@ -85,7 +91,7 @@ export function PersonPickerSheet({
       />
       <VirtualList
         items={candidates.filter(({ membership }) => searchMatches.has(membership))}
-        getSectionTitle={candidate => t(`volunteers.picker.sections.${getSection(candidate)}`)}
+        getSectionTitle={({ section }) => t(`volunteers.picker.sections.${section}`)}
         renderItem={candidate => (
           <MemberRow
             membership={candidate.membership}

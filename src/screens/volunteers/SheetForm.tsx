@@ -1,8 +1,8 @@
 import type { ActionName } from '@kinlatch/domain/actions';
 import type { ReactElement } from 'react';
-import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
 import { Sheet, type SheetProps } from '../../components/sheets/Sheet';
 import type { ActionState } from '../../hooks/useAction';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useTranslation } from '../../i18n/use-translation';
 import { SubmitButton } from '../shared/SubmitButton';
 
@@ -23,19 +23,10 @@ export function SheetForm({
   ...sheetProps
 }: SheetFormProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
 
   async function confirmClose(): Promise<void> {
-    const isConfirmed =
-      !hasUnsavedChanges ||
-      (await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
       onClose();
     }
   }

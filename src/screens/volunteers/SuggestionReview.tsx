@@ -12,14 +12,13 @@ import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useAction } from '../../hooks/useAction';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../i18n/use-translation';
-import { joinDetails } from '../../utils/join-details';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { SubmitButton } from '../shared/SubmitButton';
 import { SuggestionRow } from './SuggestionRow';
+import { useDutyText } from './useDutyText';
 import type { EventStaffing } from './useStaffing';
 
 const SCOPES = ['event', 'weeks'] as const;
@@ -28,7 +27,7 @@ const WEEKS_SCOPE_MS = 5 * 7 * DAY_MS;
 export function SuggestionReview({ event, staffing }: EventStaffing): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatInstant } = useFormatters();
+  const { formatEventTitle } = useDutyText();
   const reportSuccess = useSuccessFeedback();
   const assignDuties = useAction('assignDuties');
   const [openedAt] = useState(useNow());
@@ -99,9 +98,7 @@ export function SuggestionReview({ event, staffing }: EventStaffing): ReactEleme
             />
           )
         }
-        getSectionTitle={({ duty }) =>
-          joinDetails(duty.eventName, formatInstant(duty.eventStartsAt, 'dateTime'))
-        }
+        getSectionTitle={({ duty }) => formatEventTitle(duty)}
         renderItem={({ id, ...suggestion }) => (
           <SuggestionRow
             {...suggestion}

@@ -4,6 +4,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
 import { MemberRow } from '../members/MemberRow';
+import { getIssueBadge } from './duty-badges';
 import { FillDutyButton } from './FillDutyButton';
 import { OpenDutyMark } from './OpenDutyMark';
 import { useDutyText } from './useDutyText';
@@ -30,6 +31,7 @@ export function SuggestionRow({
     <MemberRow
       membership={candidate.membership}
       subtitle={`${dutyName}\n${describeCandidate(candidate)}`}
+      badge={candidate.issues[0] && getIssueBadge(t, candidate.issues[0].kind)}
       selection={{ role: 'checkbox', isSelected: isAccepted }}
       onPress={onToggle}
     />

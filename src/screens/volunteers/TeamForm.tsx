@@ -18,6 +18,7 @@ import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import { generateId } from '../../utils/generate-id';
+import { toggleItem } from '../../utils/toggle-item';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { MemberRow } from '../members/MemberRow';
 import { useMemberSearch } from '../members/useMemberSearch';
@@ -50,10 +51,7 @@ export function TeamForm({ team, staff }: TeamFormProps): ReactElement {
   const leaveScreen = useDiscardGuard(formState.isDirty);
 
   function toggleMember(userId: string): void {
-    const nextUserIds = memberUserIds.includes(userId)
-      ? memberUserIds.filter(memberUserId => memberUserId !== userId)
-      : [...memberUserIds, userId];
-    setValue('memberUserIds', nextUserIds, { shouldDirty: true });
+    setValue('memberUserIds', toggleItem(memberUserIds, userId), { shouldDirty: true });
     if (userId === leadUserId) {
       setValue('leadUserId', null, { shouldDirty: true });
     }

@@ -1,4 +1,5 @@
 import type { Membership } from '@kinlatch/domain/entities/membership';
+import type { Duty } from '@kinlatch/domain/entities/volunteers';
 import type { AssignmentIssue } from '@kinlatch/domain/rules/duty-assignment';
 import type { DutyCandidate } from '@kinlatch/domain/rules/duty-suggestions';
 import type { DateRange } from '@kinlatch/domain/rules/report-range';
@@ -12,6 +13,8 @@ export interface DutyText {
   formatDateRange: (range: DateRange) => string;
   /** "Sun, Jan 17 · 9:30 AM". */
   formatStart: (startsAt: number) => string;
+  /** "Sunday School · Jan 17, 9:30 AM". */
+  formatEventTitle: (duty: Duty) => string;
   describeIssues: (issues: readonly AssignmentIssue[]) => string;
   /** The candidate's issues, or else when they last served. */
   describeCandidate: (candidate: DutyCandidate) => string;
@@ -40,7 +43,7 @@ export function useDutyText(): DutyText {
     switch (issue.kind) {
       case 'check_expired':
       case 'check_expiring':
-        return t('volunteers.issues.check', { date: formatDay(issue.expiresOn) });
+        return t(`volunteers.issues.${issue.kind}`, { date: formatDay(issue.expiresOn) });
       case 'unavailable':
         return t('volunteers.issues.unavailable', { dates: formatDateRange(issue.period) });
       case 'overlap':
@@ -66,6 +69,8 @@ export function useDutyText(): DutyText {
   return {
     formatDateRange,
     formatStart: startsAt => joinDetails(formatRelativeDay(startsAt), formatTime(startsAt)),
+    formatEventTitle: duty =>
+      joinDetails(duty.eventName, formatInstant(duty.eventStartsAt, 'dateTime')),
     describeIssues,
     describeCandidate,
   };

@@ -3,10 +3,12 @@ import type {
   Availability,
   BackgroundCheck,
   Duty,
+  DutyEventFields,
   UnavailablePeriod,
 } from '../entities/volunteers';
 import { groupByKey } from '../lists';
-import { DAY_MS, getCalendarDate } from '../time';
+import { getCalendarDate } from '../time';
+import { countDaysBetween } from './event-series';
 
 const CHECK_WARNING_DAYS = 30;
 
@@ -65,12 +67,11 @@ export function getBackgroundCheckStatus(expiresOn: string, date: string): Backg
   if (expiresOn < date) {
     return 'expired';
   }
-  const remainingDayCount = (Date.parse(expiresOn) - Date.parse(date)) / DAY_MS;
-  return remainingDayCount <= CHECK_WARNING_DAYS ? 'expiring' : 'valid';
+  return countDaysBetween(date, expiresOn) <= CHECK_WARNING_DAYS ? 'expiring' : 'valid';
 }
 
 /** The calendar dates that a duty touches. One that ends at midnight does not touch the next day. */
-export function getDutyDates(duty: Duty, timezone: string): DateRange {
+export function getDutyDates(duty: DutyEventFields, timezone: string): DateRange {
   return {
     fromDate: getCalendarDate(duty.eventStartsAt, timezone),
     toDate: getCalendarDate(duty.eventEndsAt - 1, timezone),

@@ -1,9 +1,10 @@
 import type { Membership } from '../entities/membership';
-import type { Duty, Team } from '../entities/volunteers';
-import { groupByKey, sortByKey } from '../lists';
-import { isInDutyTeam, sortDuties } from './duties';
+import type { Duty, DutyEventFields, Team } from '../entities/volunteers';
+import { isPresent, sortByKey } from '../lists';
+import { groupDutiesByEvent, sortDuties } from './duties';
 import {
   type AssignmentIssue,
+  type DateRange,
   getDutyDates,
   isFreeToServe,
   listAssignmentIssues,
@@ -22,8 +23,6 @@ export interface Staffing {
 export interface DutyCandidate {
   membership: Membership;
   issues: AssignmentIssue[];
-  /** True for everyone when the duty has no team. */
-  isInTeam: boolean;
   /** The start of the member's latest duty before this one. */
   lastServedAt: number | null;
 }
@@ -39,30 +38,54 @@ function getLastServedAt({ duties }: VolunteerSchedule, before: number): number 
   return starts.length === 0 ? null : Math.max(...starts);
 }
 
-/** Every active staff member: least recently served first, then fewest duties, then by name. */
-export function listDutyCandidates(duty: Duty, staffing: Staffing): DutyCandidate[] {
-  const dates = getDutyDates(duty, staffing.timezone);
-  // A member who declined one duty of an event is not free for its other duties.
-  const declinedUserIds = [duty, ...staffing.duties]
-    .filter(({ eventId }) => eventId === duty.eventId)
-    .flatMap(sibling => sibling.declinedUserIds);
-  const byName = sortByKey([...staffing.schedules.values()], ({ membership }) =>
-    membership.displayName.toLowerCase(),
-  );
+/** What the duties of one event have in common. */
+interface EventFacts {
+  dates: DateRange;
+  /** A member who declined one duty of an event is not free for its other duties. */
+  declinedUserIds: string[];
+}
+
+function getEventFacts(event: DutyEventFields, { duties, timezone }: Staffing): EventFacts {
+  return {
+    dates: getDutyDates(event, timezone),
+    declinedUserIds: duties
+      .filter(({ eventId }) => eventId === event.eventId)
+      .flatMap(duty => duty.declinedUserIds),
+  };
+}
+
+/** Least recently served first, then fewest duties, then by name. */
+function rankCandidates(
+  duty: Duty,
+  { dates, declinedUserIds }: EventFacts,
+  schedules: readonly VolunteerSchedule[],
+): DutyCandidate[] {
+  const byName = sortByKey(schedules, ({ membership }) => membership.displayName.toLowerCase());
+  const dutyWithDeclines = { ...duty, declinedUserIds };
   const candidates = sortByKey(byName, ({ duties }) => duties.length).map(schedule => ({
     membership: schedule.membership,
-    issues: listAssignmentIssues(schedule, { ...duty, declinedUserIds }, dates),
-    isInTeam:
-      duty.teamId === null || isInDutyTeam(duty, staffing.teams, schedule.membership.userId),
+    issues: listAssignmentIssues(schedule, dutyWithDeclines, dates),
     lastServedAt: getLastServedAt(schedule, duty.eventStartsAt),
   }));
   return sortByKey(candidates, ({ lastServedAt }) => lastServedAt ?? 0);
 }
 
-function listFreeTeamMembers(duty: Duty, staffing: Staffing): DutyCandidate[] {
-  return listDutyCandidates(duty, staffing).filter(
-    ({ isInTeam, issues }) => isInTeam && isFreeToServe(issues),
-  );
+/** Every active staff member, in or outside the duty's team, least recently served first. */
+export function listDutyCandidates(duty: Duty, staffing: Staffing): DutyCandidate[] {
+  return rankCandidates(duty, getEventFacts(duty, staffing), [...staffing.schedules.values()]);
+}
+
+/** A duty without a team draws on all staff. */
+function listFreeTeamMembers(
+  duty: Duty,
+  facts: EventFacts,
+  { teams, schedules }: Staffing,
+): DutyCandidate[] {
+  const userIds = teams.find(({ id }) => id === duty.teamId)?.memberUserIds ?? [
+    ...schedules.keys(),
+  ];
+  const teamSchedules = userIds.map(userId => schedules.get(userId)).filter(isPresent);
+  return rankCandidates(duty, facts, teamSchedules).filter(({ issues }) => isFreeToServe(issues));
 }
 
 /**
@@ -75,13 +98,14 @@ export function suggestAssignments(
 ): DutySuggestion[] {
   const schedules = new Map(staffing.schedules);
   const plan = { ...staffing, schedules };
-  const sortedDuties = sortDuties(openDuties);
   const candidatesByDutyId = new Map<string, DutyCandidate>();
 
-  for (const eventDuties of groupByKey(sortedDuties, ({ eventId }) => eventId).values()) {
+  for (const event of groupDutiesByEvent(openDuties)) {
+    const facts = getEventFacts(event, staffing);
+    const countCandidates = (duty: Duty): number => listFreeTeamMembers(duty, facts, plan).length;
     // The duty with the fewest candidates chooses first, so that another does not take its only one.
-    for (const duty of sortByKey(eventDuties, open => listFreeTeamMembers(open, plan).length)) {
-      const [candidate] = listFreeTeamMembers(duty, plan);
+    for (const duty of sortByKey(event.duties, countCandidates)) {
+      const [candidate] = listFreeTeamMembers(duty, facts, plan);
       const schedule = candidate && schedules.get(candidate.membership.userId);
       if (candidate && schedule) {
         candidatesByDutyId.set(duty.id, candidate);
@@ -92,5 +116,8 @@ export function suggestAssignments(
       }
     }
   }
-  return sortedDuties.map(duty => ({ duty, candidate: candidatesByDutyId.get(duty.id) ?? null }));
+  return sortDuties(openDuties).map(duty => ({
+    duty,
+    candidate: candidatesByDutyId.get(duty.id) ?? null,
+  }));
 }
