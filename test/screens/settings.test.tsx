@@ -43,7 +43,7 @@ describe('preferences', () => {
 
   it('stores a notification switch', async () => {
     const { org, member } = await openScreenAs('parent', 'NotificationSettings');
-    await setSwitch('Announcements', false);
+    await setSwitch('General news', false);
     await expectStored(org, 'users', member.userId, {
       preferences: { notifyGeneral: false, notifyPickup: true },
     });

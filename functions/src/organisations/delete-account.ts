@@ -6,7 +6,6 @@ import { listLinkedContacts } from '../contacts/update-linked-contacts';
 import type { Dependencies } from '../dependencies';
 import { processDocuments } from '../jobs/process-documents';
 import { removeMembership } from '../members/remove-membership';
-import { copyRestrictionsToRecords } from './preserve-restrictions';
 
 /** Ignores invited, suspended and restricted guardians, to whom a refusal would reveal where a child is. */
 async function assertNoChildCheckedIn(context: OrgContext): Promise<void> {
@@ -28,7 +27,6 @@ async function leaveOrganisation(context: AccountContext, membership: Membership
   const organisation = await context.store.getOrRefuse('organisations', membership.orgId);
   const orgContext = createOrgContext(context, organisation, membership.displayName);
   await assertNoChildCheckedIn(orgContext);
-  await copyRestrictionsToRecords(orgContext, membership.userId);
   await removeMembership(orgContext, membership);
 }
 

@@ -10,6 +10,7 @@ import { VirtualList } from '../../components/lists/VirtualList';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useInbox } from '../../hooks/useInbox';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { MAX_UNREAD_COUNT, useUnreadCount } from '../../hooks/useUnreadCount';
@@ -29,6 +30,7 @@ export function InboxScreen(): ReactElement {
   const { orgId, organisation, isAdmin } = useSession();
   const { formatRelativeDay } = useFormatters();
   const isOnline = useIsOnline();
+  const canRequestPermission = usePermission('notifications').status === 'undetermined';
   const openTarget = useOpenTarget();
   const query = useInbox();
   const count = useUnreadCount();
@@ -62,7 +64,6 @@ export function InboxScreen(): ReactElement {
       }
     >
       <OfflineBanner />
-      <NotificationPermissionBanner />
       <QueryView query={{ ...query, data: rows }}>
         {items => (
           <VirtualList
@@ -71,6 +72,7 @@ export function InboxScreen(): ReactElement {
             renderItem={item => (
               <NotificationRow notification={item} onPress={() => openNotification(item)} />
             )}
+            header={canRequestPermission && <NotificationPermissionBanner />}
             onEndReached={query.loadMore}
             footer={query.hasMore && isOnline && items.length > 0 && <ListSkeleton rowCount={1} />}
             empty={

@@ -91,4 +91,4 @@ export function BrandingScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, flexBasis: 200 } });
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1, flexBasis: 160 } });

@@ -45,7 +45,9 @@ export function WindowExample(): ReactElement {
 
   return (
     <Card gap={10}>
-      <Text weight="semibold">{title}</Text>
+      <Text weight="semibold" maxFontSizeMultiplier={1.5}>
+        {title}
+      </Text>
       <ProgressBar label={title} total={expiresAt - opensAt} segments={[...phases]} />
       {phases.map(({ name, color, time }) => (
         <Row key={name} gap={8}>
