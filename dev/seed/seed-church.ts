@@ -109,7 +109,7 @@ export async function seedChurch(
     { email: testLogins.admin.email },
   );
   const [admin, volunteer, ...groups] = await Promise.all([
-    addMemberPortrait(org, org.admin, 'curly'),
+    addMemberPortrait(org, org.admin, 'long'),
     seedMember(org, 'volunteer', 'long', { email: testLogins.volunteer.email }),
     createGroup(org, { name: 'Nursery', ageMin: 0, ageMax: 2, capacity: 10 }),
     createGroup(org, { name: 'Explorers', ageMin: 3, ageMax: 5, capacity: 20 }),

@@ -34,7 +34,7 @@ export async function seedDaycare(
     { email: testLogins.admin.email },
   );
   const [admin, ...groups] = await Promise.all([
-    addMemberPortrait(org, org.admin, 'curly'),
+    addMemberPortrait(org, org.admin, 'long'),
     createGroup(org, { name: 'Acorns', ageMin: 0, ageMax: 2, capacity: 4 }),
     createGroup(org, { name: 'Saplings', ageMin: 3, ageMax: 5, capacity: 12 }),
   ]);

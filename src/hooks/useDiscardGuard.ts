@@ -19,6 +19,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate?: () => v
 
   return (navigate = () => navigation.goBack()) => {
     isLeavingAllowed.current = true;
-    navigate();
+    // The user may have left while the request was running.
+    if (navigation.isFocused()) {
+      navigate();
+    }
   };
 }

@@ -34,6 +34,26 @@
     #root {
       display: flex;
     }
+    /* react-native-web ignores thumbColor while a switch is on, and draws it smaller than a phone does. */
+    div:has(> input[role='switch']) {
+      width: 50px !important;
+      height: 30px !important;
+    }
+    div:has(> input[role='switch']) > :first-child {
+      height: 100%;
+      border-radius: 15px !important;
+    }
+    div:has(> input[role='switch']) > :nth-child(2) {
+      top: 2px;
+      left: 2px !important;
+      width: 26px !important;
+      height: 26px !important;
+      margin: 0 !important;
+      background: #fff !important;
+    }
+    div:has(> input[role='switch']:checked) > :nth-child(2) {
+      left: 22px !important;
+    }
   </style>
   <div id="root"></div>
   <script src="/dev/preview/index.bundle?platform=web&lazy=false"></script>

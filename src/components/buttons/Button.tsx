@@ -86,6 +86,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: SIZES.button,
+    minWidth: 132,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -95,7 +96,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     maxWidth: '100%',
   },
-  compact: { minHeight: SIZES.compactButton, paddingHorizontal: 16, paddingVertical: 6 },
+  compact: {
+    minHeight: SIZES.compactButton,
+    minWidth: SIZES.touchTarget,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+  },
   flexible: { flexGrow: 1, minWidth: '45%' },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

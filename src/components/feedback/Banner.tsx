@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.banner,
   },
   text: { flex: 1 },
-  actions: { marginTop: 6 },
+  actions: { marginTop: 6, rowGap: 12 },
 });
