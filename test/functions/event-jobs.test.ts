@@ -6,18 +6,18 @@ import { listDocuments, readDocument } from '../../dev/factories/organisations';
 import { createEvent, createGroup, createParticipant } from '../../dev/factories/roster';
 import { PAGE_SIZE } from '../../functions/src/events/read-pages';
 import { backend, checkIn, createFamilyFixture, createTestOrganisation } from '../support/backend';
-import { closeEvent, readAttendance, runEventJob, saveTestEvent } from '../support/events';
+import {
+  closeEvent,
+  createCheckedInFixture,
+  readAttendance,
+  runEventJob,
+  saveTestEvent,
+} from '../support/events';
 import { readPickupCode } from '../support/passes';
 
 const readStatus = async (org, event) => (await readDocument(org, 'events', event.id)).status;
 const listAlertNotifications = org =>
   listDocuments(org, 'notifications', { where: [['kind', '==', 'alert']] });
-
-async function createCheckedInFixture() {
-  const fixture = await createFamilyFixture();
-  await checkIn(fixture.volunteer, fixture.event, [fixture.participant]);
-  return fixture;
-}
 
 describe('the stored status', () => {
   it('becomes open when the check-in window of the organisation opens', async () => {

@@ -17,6 +17,7 @@ import {
 } from '../support/backend';
 import {
   closeEvent,
+  createCheckedInFixture,
   listEvents,
   parseLocalTime,
   readAttendance,
@@ -41,12 +42,6 @@ async function createSeriesFixture(fields = {}) {
   const org = await createTestOrganisation();
   await saveTestEvent(org, { repeat: THREE_SUNDAYS, ...fields });
   return { org, events: await listEvents(org) };
-}
-
-async function createCheckedInFixture() {
-  const fixture = await createFamilyFixture();
-  await checkIn(fixture.volunteer, fixture.event, [fixture.participant]);
-  return fixture;
 }
 
 describe('saveEvent', () => {

@@ -4,7 +4,7 @@ import { EVENT_CLOSE_DELAY_MS } from '@kinlatch/domain/rules/event-schedule';
 import { getInstant } from '@kinlatch/domain/time';
 import { listDocuments, readDocument } from '../../dev/factories/organisations';
 import { eventJobs } from '../../functions/src/events/jobs';
-import { backend } from './backend';
+import { backend, checkIn, createFamilyFixture } from './backend';
 
 /** Parses `YYYY-MM-DD HH:mm` in the test organisation's time zone. */
 export function parseLocalTime(text) {
@@ -24,6 +24,12 @@ export async function saveTestEvent(org, fields = {}) {
   };
   await org.admin.call('saveEvent', input);
   return readDocument(org, 'events', input.id);
+}
+
+export async function createCheckedInFixture(participantFields = {}) {
+  const fixture = await createFamilyFixture(participantFields);
+  await checkIn(fixture.volunteer, fixture.event, [fixture.participant]);
+  return fixture;
 }
 
 export function listEvents(org) {

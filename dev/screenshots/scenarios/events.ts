@@ -37,9 +37,35 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('list');
     await app.pressControl('Past');
     await app.captureScreen('list-past');
-    await app.launchApp((await createOrganisation(app.backend)).admin);
+  },
+
+  async listStates(app) {
+    const { admin } = await createOrganisation(app.backend);
+    await app.launchApp(admin);
     await app.openRoute('Events');
     await app.captureScreen('list-empty');
+    await admin.call('saveEvent', {
+      id: 'daily',
+      name: 'Before and after school club for the younger year groups',
+      locationName: 'The community centre on Maple Street, rear entrance',
+      startsAt: Date.parse('2027-01-11T13:30Z'),
+      endsAt: Date.parse('2027-01-11T23:30Z'),
+      groupIds: [],
+      repeat: { weekdays: [1, 2, 3, 4, 5], untilDate: '2027-12-17' },
+    });
+    // April is on the third page.
+    await app.waitForText('January 2027');
+    await app.page.mouse.move(200, 500);
+    const heading = app.page.getByText('April 2027');
+    for (let stepCount = 0; stepCount < 100 && !(await heading.isVisible()); stepCount++) {
+      await app.page.mouse.wheel(0, 300);
+      await app.page.waitForTimeout(100);
+    }
+    await app.scrollToText('April 2027');
+    await app.captureScreen('list-long');
+    await app.setOnline(false);
+    await app.pressControl('Past');
+    await app.captureScreen('list-offline');
   },
 
   async newEvent(app, { church }) {

@@ -46,6 +46,16 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('home-offline');
   },
 
+  async firstLoad(app, { church }) {
+    // Holds back the roster's download, which starts after the session has loaded.
+    await app.page.route(/Listen\/channel/, route =>
+      route.request().postData()?.includes('participantContacts') ? undefined : route.continue(),
+    );
+    await app.launchApp(church.admin);
+    await app.captureScreen('loading', { isBusy: true });
+    await app.page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
   async openAlerts(app, { church }) {
     const absent = church.participants.filter(
       participant => !church.checkedInParticipants.includes(participant),

@@ -28,14 +28,7 @@ export function CheckInScene({ size }: SceneProps): ReactElement {
           </G>
         ))}
         <Rect x={16} y={164} width={152} height={34} rx={17} fill={DEFAULT_BRAND_COLOR} />
-        <Path
-          d="M84 181l6 6 11-12"
-          fill="none"
-          stroke={colors.white}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <Path d="M84 181l6 6 11-12" fill="none" stroke={colors.white} strokeWidth={3} />
       </SceneCard>
       <SceneBadge x={282} y={52} outline={LIGHTNING_OUTLINE} />
       <Portrait person="mother" x={48} y={252} radius={42} />

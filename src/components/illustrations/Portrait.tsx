@@ -57,7 +57,7 @@ export function Portrait({ person, x, y, radius }: PortraitProps): ReactElement 
   const { style, hair, skin, shirt, disc } = PEOPLE[person];
   return (
     <G transform={`translate(${x - radius} ${y - radius}) scale(${radius / 50})`}>
-      <Circle cx={50} cy={50} r={55} fill={colors.surface} />
+      <Circle cx={50} cy={50} r={55} fill={colors.white} />
       <Circle cx={50} cy={50} r={50} fill={disc} />
       <G fill={hair}>{HAIR_STYLES[style].back}</G>
       <Path d="M19 89.2C25 80 36 76 50 76s25 4 31 13.2a50 50 0 0 1-62 0z" fill={shirt} />

@@ -22,7 +22,7 @@ export function TeamScene({ size }: SceneProps): ReactElement {
     <SceneFrame size={size}>
       <SceneCard width={186} height={172} rotationDeg={-3}>
         <Path d="M0 40V20A20 20 0 0 1 20 0h146a20 20 0 0 1 20 20v20z" fill={DEFAULT_BRAND_COLOR} />
-        <Path d="M53-9v24M133-9v24" stroke={colors.gold} strokeWidth={9} strokeLinecap="round" />
+        <Path d="M53-9v24M133-9v24" stroke={colors.gold} strokeWidth={9} />
         {DAYS.map(({ x, y, isConfirmed }, index) =>
           isConfirmed ? (
             <SceneTick key={index} x={x} y={y} />

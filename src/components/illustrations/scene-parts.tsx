@@ -24,7 +24,9 @@ export function SceneFrame({ size, children }: SceneProps & { children: ReactNod
         strokeWidth={2}
         strokeDasharray="6 5"
       />
-      {children}
+      <G strokeLinecap="round" strokeLinejoin="round">
+        {children}
+      </G>
     </Svg>
   );
 }
@@ -82,8 +84,6 @@ export function SceneBadge({
         fill="none"
         stroke={colors.ink}
         strokeWidth={1.9}
-        strokeLinecap="round"
-        strokeLinejoin="round"
       />
     </G>
   );
@@ -94,14 +94,7 @@ export function SceneTick({ x, y }: { x: number; y: number }): ReactElement {
   return (
     <G transform={`translate(${x} ${y})`}>
       <Circle r={12} fill={colors.successMark} />
-      <Path
-        d="M-5 0l3.5 3.5L5-3.5"
-        fill="none"
-        stroke={colors.white}
-        strokeWidth={2.4}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <Path d="M-5 0l3.5 3.5L5-3.5" fill="none" stroke={colors.white} strokeWidth={2.4} />
     </G>
   );
 }

@@ -2,12 +2,11 @@ import type { SeriesScope } from '@kinlatch/domain/contracts/events';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/buttons/Button';
-import { useToast } from '../../components/feedback/ToastProvider';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
-import { useServices } from '../../hooks/useServices';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../i18n/use-translation';
 import { ErrorBanner } from '../shared/ErrorBanner';
 import { SeriesScopeChoice } from './SeriesScopeChoice';
@@ -20,17 +19,15 @@ export function CancelEventSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useServices();
-  const showToast = useToast();
+  const confirmSuccess = useSuccessFeedback();
   const cancelEvent = useAction('cancelEvent');
   const hasEnded = useNow() > event.endsAt;
   const [scope, setScope] = useState<SeriesScope>('single');
 
   async function submitCancellation(): Promise<void> {
     const result = await cancelEvent.run({ eventId: event.id, scope });
-    haptics.playFeedback(result.isSuccess ? 'success' : 'error');
     if (result.isSuccess) {
-      showToast({ message: t('events.cancel.done', { name: event.name }) });
+      confirmSuccess(t('events.cancel.done', { name: event.name }));
       onClose();
     }
   }
@@ -53,9 +50,9 @@ export function CancelEventSheet({
       }
     >
       <Text color="muted">
-        {t(hasEnded && scope === 'single' ? 'events.cancel.pastMessage' : 'events.cancel.message')}
+        {t(hasEnded ? 'events.cancel.pastMessage' : 'events.cancel.message')}
       </Text>
-      {event.seriesId !== null && (
+      {event.seriesId !== null && !hasEnded && (
         <SeriesScopeChoice event={event} value={scope} onChange={setScope} />
       )}
     </Sheet>

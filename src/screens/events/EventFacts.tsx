@@ -20,8 +20,8 @@ export function EventFacts({ event }: { event: OrgEvent }): ReactElement {
   const { organisation } = useSession();
   const opensAt = getCheckInOpensAt(event, organisation.settings);
   const hasPosition = event.lat !== null;
-  const groupNames =
-    event.groupIds.length === 0 ? t('events.everyone') : formatGroupNames(event.groupIds);
+  const isForEveryone = event.groupIds.length === 0;
+  const groupNames = formatGroupNames(event.groupIds);
   return (
     <ListGroup>
       <ListRow
@@ -36,11 +36,12 @@ export function EventFacts({ event }: { event: OrgEvent }): ReactElement {
           subtitle={hasPosition ? t('events.detail.radius', { radiusM: event.radiusM }) : undefined}
         />
       )}
-      {groupNames !== '' && (
+      {(isForEveryone || groupNames !== '') && (
         <ListRow
           leading={<IconTile icon={Users} tone="neutral" size={40} />}
-          title={groupNames}
-          subtitle={t('events.form.groups')}
+          title={t(isForEveryone ? 'events.detail.forEveryone' : 'events.detail.forGroups', {
+            groupNames,
+          })}
         />
       )}
     </ListGroup>

@@ -2,13 +2,13 @@ import { createZonedEventSchema } from '@kinlatch/domain/contracts/events';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { useToast } from '../../components/feedback/ToastProvider';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { FieldFrame } from '../../components/inputs/FieldFrame';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import { getCorrectedTime } from '../../services/time/server-clock';
@@ -25,19 +25,21 @@ export function EventForm({ event }: { event: OrgEvent | null }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { timezone } = useSession().organisation;
-  const showToast = useToast();
+  const confirmSuccess = useSuccessFeedback();
   const saveEvent = useAction('saveEvent');
   const schema = useMemo(() => createZonedEventSchema(timezone), [timezone]);
-  const [initialValues] = useState(() => getInitialValues(event, getCorrectedTime(services)));
+  const [openedAt] = useState(() => getCorrectedTime(services));
+  const [initialValues] = useState(() => getInitialValues(event, openedAt));
   const form = useValidatedForm(schema, initialValues);
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const isInSeries = event !== null && event.seriesId !== null;
+  // Past events are corrected one at a time, so that one save cannot rewrite months of history.
+  const offersScope = isInSeries && event.endsAt >= openedAt;
 
   const submitEvent = form.handleSubmit(async values => {
     const result = await saveEvent.run(values);
-    services.haptics.playFeedback(result.isSuccess ? 'success' : 'error');
     if (result.isSuccess) {
-      showToast({ message: t('events.form.saved', { name: values.name }) });
+      confirmSuccess(t('events.form.saved', { name: values.name }));
       leaveScreen();
     }
   });
@@ -48,7 +50,7 @@ export function EventForm({ event }: { event: OrgEvent | null }): ReactElement {
       request={saveEvent}
       onSubmit={submitEvent}
     >
-      {isInSeries && (
+      {offersScope && (
         <FieldFrame label={t('events.form.scope')}>
           <Controller
             control={form.control}

@@ -1,6 +1,7 @@
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Touchable } from '../../components/buttons/Touchable';
 import { ListRow } from '../../components/lists/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/join-details';
@@ -17,25 +18,34 @@ interface EventRowProps {
 export function EventRow({ event, now, isInPastList }: EventRowProps): ReactElement {
   const { navigate } = useNavigation();
   const { formatRelativeDay, formatTimeRange } = useFormatters();
-  const badge = useEventBadge(event, now);
+  const statusBadge = useEventBadge(event, now);
   const isCancelled = event.cancelledAt !== null;
+  const badge = isInPastList && !isCancelled ? undefined : statusBadge;
+  const timeRange = formatTimeRange(event.startsAt, event.endsAt);
   return (
-    <ListRow
-      leading={
-        <DateTile
-          instant={event.startsAt}
-          tone={isCancelled || now > event.endsAt ? 'neutral' : 'primary'}
-        />
-      }
-      title={event.name}
-      titleColor={isCancelled ? 'muted' : 'text'}
-      subtitle={joinDetails(
+    <Touchable
+      label={joinDetails(
+        event.name,
         formatRelativeDay(event.startsAt),
-        formatTimeRange(event.startsAt, event.endsAt),
+        timeRange,
+        event.locationName,
+        badge?.label,
       )}
-      badge={isInPastList && !isCancelled ? undefined : badge}
-      hasChevron={false}
       onPress={() => navigate('EventDetail', { eventId: event.id })}
-    />
+    >
+      <ListRow
+        leading={
+          <DateTile
+            instant={event.startsAt}
+            caption="weekday"
+            tone={isCancelled || now > event.endsAt ? 'neutral' : 'primary'}
+          />
+        }
+        title={event.name}
+        titleColor={isCancelled ? 'muted' : 'text'}
+        subtitle={joinDetails(timeRange, !badge && event.locationName)}
+        badge={badge}
+      />
+    </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import type { EventTimes } from '@kinlatch/domain/entities/event';
 import {
   getEndAtTime,
   getWallClockTime,
+  getWeekday,
   moveTimesToDate,
 } from '@kinlatch/domain/rules/event-series';
 import { getCalendarDate, getInstant } from '@kinlatch/domain/time';
@@ -19,7 +20,9 @@ import { type EventFieldsProps, USER_EDIT } from './event-form';
 import { FieldPair } from './FieldPair';
 
 /** Edits `startsAt` and `endsAt` as dates and times in the organisation's time zone. The end moves with the start. */
-export function EventTimeFields({ form: { control, setValue } }: EventFieldsProps): ReactElement {
+export function EventTimeFields({
+  form: { control, getValues, setValue },
+}: EventFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
   const { timezone } = useSession().organisation;
@@ -36,6 +39,15 @@ export function EventTimeFields({ form: { control, setValue } }: EventFieldsProp
     setValue('endsAt', next.endsAt, USER_EDIT);
   }
 
+  function setStartDate(date: string): void {
+    setTimes(moveTimesToDate(times, date, timezone));
+    // A repeat on only the start's weekday follows the start to its new weekday.
+    const repeat = getValues('repeat');
+    if (repeat?.weekdays.every(weekday => weekday === getWeekday(startDate))) {
+      setValue('repeat', { ...repeat, weekdays: [getWeekday(date)] }, USER_EDIT);
+    }
+  }
+
   function setStartTime(time: string): void {
     const nextStart = getInstant(startDate, time, timezone);
     setTimes({ startsAt: nextStart, endsAt: nextStart + endsAt - startsAt });
@@ -49,7 +61,7 @@ export function EventTimeFields({ form: { control, setValue } }: EventFieldsProp
           ref={startField.ref}
           errorText={startField.errorText}
           value={startDate}
-          onChange={date => date && setTimes(moveTimesToDate(times, date, timezone))}
+          onChange={date => date && setStartDate(date)}
         />
         <DateField
           mode="time"

@@ -53,7 +53,7 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactElemen
       layout="fixed"
       headerRight={isAdmin && <IconButton {...createAction} />}
     >
-      <OfflineBanner />
+      {query.data && <OfflineBanner />}
       <SegmentedControl
         options={PERIODS.map(value => ({ value, label: t(`events.list.${value}.label`) }))}
         value={period}

@@ -39,8 +39,14 @@ export function StaffEventView({ event }: { event: OrgEvent }): ReactElement {
   const { organisation, isAdmin } = useSession();
   const attendeesQuery = useAttendees(event);
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
-  const status = getEventStatus(event, organisation.settings, useNow());
+  const now = useNow();
+  const status = getEventStatus(event, organisation.settings, now);
   const canEdit = isAdmin && status !== 'cancelled';
+  // Cancelling removes a session from the reports, so an ended event qualifies only if nobody came.
+  const canCancel =
+    canEdit &&
+    (now <= event.endsAt ||
+      attendeesQuery.data?.every(({ attendance }) => attendance.status === 'no_show'));
   const hasRoomList =
     status === 'open' ||
     attendeesQuery.data?.some(({ attendance }) => attendance.status === 'checked_in');
@@ -74,7 +80,7 @@ export function StaffEventView({ event }: { event: OrgEvent }): ReactElement {
           />
         )}
         {status !== 'cancelled' && <EventDutiesRow eventId={event.id} />}
-        {canEdit && (
+        {canCancel && (
           <ListRow
             leading={<IconTile icon={CalendarX} tone="danger" size={40} />}
             title={t('events.cancel.open')}

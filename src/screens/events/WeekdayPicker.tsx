@@ -52,7 +52,8 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 const useStyles = createThemedStyles(({ colors }) => ({
   day: {
     flexGrow: 1,
-    flexBasis: SIZES.compactButton,
+    // Seven fit on one line from a screen width of 360.
+    flexBasis: 42,
     maxWidth: SIZES.touchTarget,
     height: 46,
     alignItems: 'center',

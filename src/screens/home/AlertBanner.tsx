@@ -41,7 +41,7 @@ export function AlertBanner({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatInstant, formatList } = useFormatters();
+  const { formatInstant, formatList, formatTime } = useFormatters();
   const { timezone } = useSession().organisation;
   const today = useToday();
   const [isListOpen, setIsListOpen] = useState(false);
@@ -53,8 +53,11 @@ export function AlertBanner({
     if (eventEndsAt === null) {
       return eventName;
     }
-    const style = getCalendarDate(eventEndsAt, timezone) === today ? 'time' : 'dateTime';
-    return t('home.alerts.eventEnded', { eventName, time: formatInstant(eventEndsAt, style) });
+    const time =
+      getCalendarDate(eventEndsAt, timezone) === today
+        ? formatTime(eventEndsAt)
+        : formatInstant(eventEndsAt, 'dateTime');
+    return t('home.alerts.eventEnded', { eventName, time });
   }
 
   function summariseNames(): string {

@@ -6,6 +6,7 @@ import { useLocalAttendances } from '../../hooks/useLocalAttendances';
 import { useRoster } from '../../hooks/useRoster';
 import { useSession } from '../../hooks/useSession';
 import { QueueBanner } from '../check-in/QueueBanner';
+import { NotificationPermissionBanner } from '../inbox/NotificationPermissionBanner';
 import { AttendanceTrend } from '../reports/AttendanceTrend';
 import { QueryView } from '../shared/QueryView';
 import { DutyReminders } from '../volunteers/DutyReminders';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
               <MedicalFlagsBanner {...dashboard} />
               <TodayEvents {...dashboard} events={events} />
               {isAdmin && <SetupChecklist {...dashboard} />}
+              <NotificationPermissionBanner />
               <DutyReminders />
               <RecentActivity {...dashboard} />
               {isAdmin && <AttendanceTrend />}

@@ -1,7 +1,10 @@
 import { listRecentActivity } from '@kinlatch/domain/rules/dashboard';
+import { getStartOfDay } from '@kinlatch/domain/time';
 import { type ReactElement, useMemo } from 'react';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { SectionHeader } from '../../components/lists/SectionHeader';
+import { useToday } from '../../hooks/useNow';
+import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import { AttendeeRow } from '../events/AttendeeRow';
 import type { DashboardProps } from './dashboard-props';
@@ -13,7 +16,11 @@ export function RecentActivity({
   participantsById,
 }: DashboardProps): ReactElement | null {
   const { t } = useTranslation();
-  const recent = useMemo(() => listRecentActivity(attendances, ROW_COUNT), [attendances]);
+  const since = getStartOfDay(useToday(), useSession().organisation.timezone);
+  const recent = useMemo(
+    () => listRecentActivity(attendances, { since, limit: ROW_COUNT }),
+    [attendances, since],
+  );
   if (recent.length === 0) {
     return null;
   }

@@ -18,7 +18,10 @@ import type { ScreenProps } from '../../types/navigation';
 import { CardPager } from './CardPager';
 import { PageDots } from './PageDots';
 
-const SCENE_HEIGHT_RATIO = 0.41;
+/** The safe areas, header, text and footer together. The scene takes what is left. */
+const RESERVED_HEIGHT = 440;
+const MIN_SCENE_SIZE = 160;
+const MAX_SCENE_SIZE = 440;
 
 const CARDS = [
   { name: 'checkIn', Scene: CheckInScene },
@@ -33,7 +36,11 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const [index, setIndex] = useState(0);
   const isLastCard = index === CARDS.length - 1;
   const pageWidth = Math.min(width, SIZES.maxContentWidth);
-  const sceneSize = Math.min(pageWidth - 2 * SPACING.gutter, height * SCENE_HEIGHT_RATIO);
+  const sceneSize = Math.min(
+    Math.max(height - RESERVED_HEIGHT, MIN_SCENE_SIZE),
+    pageWidth - 2 * SPACING.gutter,
+    MAX_SCENE_SIZE,
+  );
   const titles = CARDS.map(({ name }) => t(`onboarding.cards.${name}.title`));
   useAnnouncement(titles[index]);
 

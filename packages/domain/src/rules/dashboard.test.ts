@@ -79,10 +79,17 @@ describe('listRecentActivity', () => {
       buildRecord('b', { checkedInAt: 3 }),
       buildRecord('c', { checkedInAt: 1, checkedOutAt: 4, status: 'checked_out' }),
     ];
-    expect(listRecentActivity(attendances, 2)).toEqual([attendances[2], attendances[1]]);
+    expect(listRecentActivity(attendances, { since: 0, limit: 2 })).toEqual([
+      attendances[2],
+      attendances[1],
+    ]);
   });
 
-  it('omits no_show attendances', () => {
-    expect(listRecentActivity([buildRecord('a', { status: 'no_show' })], 2)).toEqual([]);
+  it('omits no_show attendances and activity before since', () => {
+    const attendances = [
+      buildRecord('a', { status: 'no_show' }),
+      buildRecord('b', { checkedInAt: 4 }),
+    ];
+    expect(listRecentActivity(attendances, { since: 5, limit: 2 })).toEqual([]);
   });
 });

@@ -63,15 +63,15 @@ function getActivityTime({ checkedInAt, checkedOutAt }: Attendance): number {
   return checkedOutAt ?? checkedInAt ?? 0;
 }
 
-/** The `limit` attendances with the latest check-in or release, newest first. One pass, since it runs after every check-in. */
+/** The `limit` attendances with the latest check-in or release after `since`, newest first. One pass, since it runs after every check-in. */
 export function listRecentActivity(
   attendances: readonly Attendance[],
-  limit: number,
+  { since, limit }: { since: number; limit: number },
 ): Attendance[] {
   let recent: Attendance[] = [];
   for (const attendance of attendances) {
     const oldest = recent[limit - 1];
-    if (getActivityTime(attendance) > (oldest ? getActivityTime(oldest) : 0)) {
+    if (getActivityTime(attendance) > (oldest ? getActivityTime(oldest) : since)) {
       recent = [...recent, attendance]
         .sort((first, second) => getActivityTime(second) - getActivityTime(first))
         .slice(0, limit);
