@@ -14,7 +14,6 @@ it('shows the guardian a QR and a 6-digit PIN after a volunteer checks the parti
   const { pin } = await readPickupCode(org, event, parent.displayName);
   expect(pin).toMatch(/^\d{6}$/);
   await launchApp(parent);
-  await pressControl(/^Show pickup pass/);
-  expect(await screen.findByRole('img', { name: /QR code/ })).toBeOnTheScreen();
-  expect(screen.getByLabelText(new RegExp([...pin].join(' ')))).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Pickup QR code')).toBeOnTheScreen();
+  expect(screen.getByText(new RegExp(`^${pin.slice(0, 3)}\\s${pin.slice(3)}$`))).toBeOnTheScreen();
 });

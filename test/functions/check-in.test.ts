@@ -1,6 +1,6 @@
+import { buildAttendance } from '@kinlatch/domain/entities/attendance';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinlatch/domain/time';
 import { createMember, listDocuments, writeDocuments } from '../../dev/factories/organisations';
-import { buildAttendance } from '@kinlatch/domain/entities/attendance';
 import { createEvent } from '../../dev/factories/roster';
 import { eventJobs } from '../../functions/src/events/jobs';
 import {
@@ -150,6 +150,7 @@ describe('a duplicate', () => {
 
     expect(await readAttendance(fixture)).toMatchObject({
       checkedInAt: deviceCheckedInAt,
+      lastCheckedInAt: clock.now(),
       checkedInBy: fixture.volunteer.userId,
       confirmedBy: fixture.admin.userId,
     });
@@ -163,7 +164,11 @@ describe('a duplicate', () => {
 
     await submitCheckIn(fixture, { member: fixture.admin, deviceCheckedInAt: clock.now() });
 
-    expect(await readAttendance(fixture)).toEqual({ ...before, confirmedBy: fixture.admin.userId });
+    expect(await readAttendance(fixture)).toEqual({
+      ...before,
+      lastCheckedInAt: clock.now(),
+      confirmedBy: fixture.admin.userId,
+    });
     expect(await listDocuments(fixture.org, 'alerts')).toEqual([]);
   });
 
@@ -243,6 +248,14 @@ describe('a self check-in', () => {
     const fixture = await createFamilyFixture();
     const member = await createMember(fixture.org, 'parent', { displayName: 'Erik Berg' });
     expect(await submitCheckIn(fixture, { member })).toBe('forbidden');
+  });
+
+  it("returns not_expected outside the event's groups", async () => {
+    const fixture = await createFamilyFixture();
+    const event = await createEvent(fixture.org, { groupIds: ['youth'] });
+    expect(await submitCheckIn({ ...fixture, event }, { member: fixture.parent })).toBe(
+      'not_expected',
+    );
   });
 
   it('is confirmed by confirmArrival', async () => {

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@kinlatch/domain/time';
 import { screen } from '@testing-library/react-native';
 import { listDocuments } from '../../dev/factories/organisations';
 import { buildEmergencyContact } from '../../dev/factories/roster';
@@ -17,7 +18,6 @@ import {
 } from '../support/attendance';
 import { backend, checkIn, createFamilyFixture } from '../support/backend';
 import { waitForAttendances } from '../support/station';
-import { DAY_MS } from '@kinlatch/domain/time';
 
 async function openEventRoute(routeName, { volunteer, event }, options) {
   const phone = await launchApp(volunteer, options);
@@ -81,6 +81,19 @@ describe('the roll call', () => {
 
     await expectText('Leo Rivera');
     expect(screen.queryByText('Ava Rivera')).toBeNull();
+  });
+
+  it('discards marks that are an hour old', async () => {
+    const fixture = await createFamilyFixture();
+    await checkIn(fixture.volunteer, fixture.event, [fixture.participant]);
+    const phone = await openEventRoute('RollCall', fixture);
+    await pressControl(/^Mia Rivera, /);
+    await expectText('Everyone is accounted for');
+    backend.clock.advanceBy(HOUR_MS);
+
+    await openEventRoute('RollCall', fixture, { phone });
+
+    await expectText('1 unaccounted for');
   });
 });
 

@@ -5,7 +5,7 @@ import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { removeDuplicates } from '@kinlatch/domain/lists';
 import { getCheckInRefusal } from '@kinlatch/domain/rules/check-in';
 import { mergeDuplicateCheckIn } from '@kinlatch/domain/rules/duplicate-check-in';
-import { isCheckInOpen } from '@kinlatch/domain/rules/event-schedule';
+import { isCheckInOpen, isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
 import type { ActionContext } from '../actions/context';
 import { hasParticipantAccess } from '../contacts/participant-access';
 import { loadCollectorCodes } from '../pickup-codes/code-coverage';
@@ -24,14 +24,21 @@ export interface AdmissionRequest {
   isQueued: boolean;
 }
 
-function hasCheckInAccess(
+/** Only staff may check in a participant who is outside the event's groups. */
+function getAdmissionRefusal(
   context: ActionContext,
-  { checkInMethod }: AdmissionRequest,
-  { contacts }: AttendanceRecord,
-): boolean {
-  return hasParticipantAccess(context, contacts, [
-    checkInMethod === 'station' ? 'staff' : 'guardian',
-  ]);
+  { event, checkedInAt, checkInMethod }: AdmissionRequest,
+  record: AttendanceRecord,
+): CheckInReasonCode | null {
+  const isAtStation = checkInMethod === 'station';
+  if (!hasParticipantAccess(context, record.contacts, [isAtStation ? 'staff' : 'guardian'])) {
+    return 'forbidden';
+  }
+  const { settings } = context.organisation;
+  return (
+    getCheckInRefusal({ ...record, event, settings, checkedInAt }) ??
+    (isAtStation || isExpectedAtEvent(record.participant, event) ? null : 'not_expected')
+  );
 }
 
 /** Returns null when the participant was checked in. */
@@ -44,9 +51,7 @@ async function admitParticipant(
   const { participant, attendance } = record;
   const { settings } = context.organisation;
   const checkIn = { checkedInAt, checkedInBy: context.userId, checkedInByName: context.actorName };
-  const reasonCode = hasCheckInAccess(context, request, record)
-    ? getCheckInRefusal({ ...record, event, settings, checkedInAt })
-    : 'forbidden';
+  const reasonCode = getAdmissionRefusal(context, request, record);
 
   if (reasonCode === null) {
     await startVisit(context, { ...record, event, checkedInAt, checkInMethod });

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
-import { useToast } from '../../components/feedback/ToastProvider';
 import { useAction } from '../../hooks/useAction';
-import { useServices } from '../../hooks/useServices';
-import { getErrorText } from '../../i18n/error-text';
+import { useResultFeedback } from '../../hooks/useResultFeedback';
 import { useTranslation } from '../../i18n/use-translation';
 
 interface ConfirmArrivalButtonProps {
@@ -21,20 +19,14 @@ export function ConfirmArrivalButton({
   onAnswer,
 }: ConfirmArrivalButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useServices();
-  const showToast = useToast();
+  const reportResult = useResultFeedback();
   const request = useAction('confirmArrival');
   const fullLabel = t('checkIn.child.confirmName', { name });
 
   async function confirmArrival(): Promise<void> {
     const result = await request.run({ attendanceId });
     onAnswer?.();
-    haptics.playFeedback(result.isSuccess ? 'success' : 'error');
-    showToast(
-      result.isSuccess
-        ? { message: t('checkIn.child.confirmed', { name }) }
-        : { message: getErrorText(t, result.error), isError: true },
-    );
+    reportResult(result, t('checkIn.child.confirmed', { name }));
   }
 
   return (

@@ -4,10 +4,10 @@ import { getPhoneSuffix } from '@kinlatch/domain/phone';
 import { listArrivingEntries, type RosterEntry } from '@kinlatch/domain/rules/station';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import type { BadgeProps } from '../../components/feedback/Badge';
 import { ListCell } from '../../components/lists/ListGroup';
-import { Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../i18n/use-translation';
@@ -21,6 +21,7 @@ interface FamilyCardProps {
   entries: RosterEntry[];
   today: string;
   isCheckInOpen: boolean;
+  isIgnoringTaps: boolean;
   formatGroupNames: (groupIds: readonly string[]) => string;
   onCheckIn: (arriving: RosterEntry[]) => void;
   onOpenChild: (entry: RosterEntry) => void;
@@ -32,6 +33,7 @@ export function FamilyCard({
   entries,
   today,
   isCheckInOpen,
+  isIgnoringTaps,
   formatGroupNames,
   onCheckIn,
   onOpenChild,
@@ -54,23 +56,25 @@ export function FamilyCard({
   }
 
   const button = arriving.length > 0 && (
-    <Button
-      isCompact
-      variant={isCheckInOpen ? 'primary' : 'neutral'}
-      label={
-        hasSiblings
-          ? t('checkIn.family.checkInCount', { count: arriving.length })
-          : t('checkIn.family.checkIn')
-      }
-      accessibilityLabel={t('checkIn.family.checkInNames', {
-        names: hasSiblings ? formatList(listFirstNames(arriving)) : title,
-      })}
-      onPress={() => onCheckIn(arriving)}
-    />
+    <View pointerEvents={isIgnoringTaps ? 'none' : 'auto'}>
+      <Button
+        isCompact
+        variant={isCheckInOpen ? 'primary' : 'neutral'}
+        label={
+          hasSiblings
+            ? t('checkIn.family.checkInCount', { count: arriving.length })
+            : t('checkIn.family.checkIn')
+        }
+        accessibilityLabel={t('checkIn.family.checkInNames', {
+          names: hasSiblings ? formatList(listFirstNames(arriving)) : title,
+        })}
+        onPress={() => onCheckIn(arriving)}
+      />
+    </View>
   );
 
   return (
-    <Stack gap={0}>
+    <View>
       {hasSiblings && (
         <ListCell isFirst isLast={false}>
           <ListRow
@@ -100,6 +104,6 @@ export function FamilyCard({
           />
         </ListCell>
       ))}
-    </Stack>
+    </View>
   );
 }

@@ -1,23 +1,39 @@
 import type { Group } from '@kinlatch/domain/entities/participant';
-import type { ReactElement } from 'react';
-import { Chip } from '../../components/inputs/Chip';
+import type { ReactElement, ReactNode } from 'react';
+import { Chip, ChipRow } from '../../components/inputs/Chip';
+import { useTranslation } from '../../i18n/use-translation';
 
 interface GroupChipsProps {
-  allLabel: string;
   groups: readonly Group[];
   /** Null selects every group. */
   groupId: string | null;
   onChange: (groupId: string | null) => void;
+  allLabel?: string;
+  /** Further chips, shown before the groups. */
+  children?: ReactNode;
 }
 
-/** The chips of a group filter, for a ChipRow. */
-export function GroupChips({ allLabel, groups, groupId, onChange }: GroupChipsProps): ReactElement {
+export function GroupChips({
+  groups,
+  groupId,
+  onChange,
+  allLabel,
+  children,
+}: GroupChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const allOption = { id: null, name: allLabel ?? t('checkIn.room.allGroups') };
+  const options = groups.length > 0 ? [allOption, ...groups] : [];
   return (
-    <>
-      <Chip label={allLabel} isSelected={groupId === null} onPress={() => onChange(null)} />
-      {groups.map(({ id, name }) => (
-        <Chip key={id} label={name} isSelected={id === groupId} onPress={() => onChange(id)} />
+    <ChipRow>
+      {children}
+      {options.map(({ id, name }) => (
+        <Chip
+          key={id ?? 'all'}
+          label={name}
+          isSelected={id === groupId}
+          onPress={() => onChange(id)}
+        />
       ))}
-    </>
+    </ChipRow>
   );
 }

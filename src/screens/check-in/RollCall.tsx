@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useMemo, useState } from 'react';
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Chip, ChipRow } from '../../components/inputs/Chip';
+import { Chip } from '../../components/inputs/Chip';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
@@ -13,10 +13,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { useStoredValue } from '../../hooks/useStoredValue';
 import { useTranslation } from '../../i18n/use-translation';
-import { getCorrectedTime } from '../../services/time/server-clock';
-import { toggleItem } from '../../utils/toggle-item';
 import { CallButton } from '../shared/CallButton';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { useParticipantBadges } from '../shared/useParticipantBadges';
@@ -24,22 +21,17 @@ import { ChildAvatar } from './ChildAvatar';
 import { GroupChips } from './GroupChips';
 import { RollCallSummary } from './RollCallSummary';
 import { useEventText } from './useEventText';
+import { useRollCallProgress } from './useRollCallProgress';
 import type { Room } from './useRoom';
-
-interface RollCallProgress {
-  startedAt: number;
-  accountedIds: string[];
-}
 
 interface RollCallProps {
   room: Room;
   initialGroupId: string | null;
 }
 
-/** The marks live in the phone's storage, so a roll call needs no connection and survives a restart. */
 export function RollCall({ room, initialGroupId }: RollCallProps): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
+  const { haptics } = useServices();
   const requestConfirmation = useConfirmation();
   const { formatAge } = useFormatters();
   const { getEventLabel } = useEventText();
@@ -48,27 +40,19 @@ export function RollCall({ room, initialGroupId }: RollCallProps): ReactElement 
   const isOnline = useIsOnline();
   const [groupId, setGroupId] = useState(initialGroupId);
   const [isMissingOnly, setIsMissingOnly] = useState(false);
-  const [progress, setProgress] = useStoredValue<RollCallProgress | null>({
-    name: `rollCall/${room.event.id}`,
-    lifetime: 'cache',
-    defaultValue: null,
-  });
+  const { startedAt, accountedIds, toggleMark, clearMarks } = useRollCallProgress(room.event.id);
 
   const present = useMemo(
     () =>
       listRoomEntries(room.entries, { ...room, groupId }).filter(({ status }) => status === 'here'),
     [room, groupId],
   );
-  const accountedIds = new Set(progress?.accountedIds);
   const missing = present.filter(({ id }) => !accountedIds.has(id));
 
   function toggleParticipant(participantId: string): void {
     const isLast = missing.length === 1 && missing[0]?.id === participantId;
-    services.haptics.playFeedback(isLast ? 'success' : 'selection');
-    setProgress({
-      startedAt: progress?.startedAt ?? getCorrectedTime(services),
-      accountedIds: toggleItem([...accountedIds], participantId),
-    });
+    haptics.playFeedback(isLast ? 'success' : 'selection');
+    toggleMark(participantId);
   }
 
   async function restartRollCall(): Promise<void> {
@@ -79,7 +63,7 @@ export function RollCall({ room, initialGroupId }: RollCallProps): ReactElement 
       isDestructive: true,
     });
     if (isConfirmed) {
-      setProgress(null);
+      clearMarks();
     }
   }
 
@@ -110,7 +94,7 @@ export function RollCall({ room, initialGroupId }: RollCallProps): ReactElement 
         <IconButton
           icon={RotateCcw}
           label={t('checkIn.rollCall.restart.label')}
-          isDisabled={progress === null}
+          isDisabled={startedAt === undefined}
           onPress={restartRollCall}
         />
       }
@@ -119,26 +103,24 @@ export function RollCall({ room, initialGroupId }: RollCallProps): ReactElement 
         <RollCallSummary
           presentCount={present.length}
           missingCount={missing.length}
-          startedAt={progress?.startedAt}
+          startedAt={startedAt}
         />
       )}
-      <ChipRow>
+      <GroupChips groups={room.groups} groupId={groupId} onChange={setGroupId}>
         <Chip
           label={t('checkIn.rollCall.missingOnly')}
           isSelected={isMissingOnly}
           onPress={() => setIsMissingOnly(!isMissingOnly)}
         />
-        <GroupChips
-          allLabel={t('checkIn.room.allGroups')}
-          groups={room.groups}
-          groupId={groupId}
-          onChange={setGroupId}
-        />
-      </ChipRow>
+      </GroupChips>
       <VirtualList
         items={isMissingOnly ? missing : present}
         renderItem={renderEntry}
-        getSectionTitle={({ group }) => group?.name ?? t('checkIn.room.noGroup')}
+        getSectionTitle={
+          room.groups.length > 0
+            ? ({ group }) => group?.name ?? t('checkIn.room.noGroup')
+            : undefined
+        }
         header={!isOnline && <OfflineBanner message={t('checkIn.rollCall.offline')} />}
         empty={
           present.length > 0 ? (

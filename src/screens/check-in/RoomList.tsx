@@ -7,7 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Chip, ChipRow } from '../../components/inputs/Chip';
+import { Chip } from '../../components/inputs/Chip';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
@@ -84,20 +84,14 @@ export function RoomList({ room, showsMedicalOnly }: RoomListProps): ReactElemen
         value={status}
         onChange={setStatus}
       />
-      <ChipRow>
+      <GroupChips groups={room.groups} groupId={groupId} onChange={setGroupId}>
         <Chip
           label={t('checkIn.room.medicalOnly')}
           trailingIcon={HeartPulse}
           isSelected={isMedicalOnly}
           onPress={() => setIsMedicalOnly(!isMedicalOnly)}
         />
-        <GroupChips
-          allLabel={t('checkIn.room.allGroups')}
-          groups={room.groups}
-          groupId={groupId}
-          onChange={setGroupId}
-        />
-      </ChipRow>
+      </GroupChips>
       <OfflineBanner message={t('checkIn.room.offline')} />
       <VirtualList
         key={`${status}/${groupId}`}

@@ -3,12 +3,9 @@ import { isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
 import type { SiblingGroup } from '@kinlatch/domain/rules/siblings';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { ChipRow } from '../../components/inputs/Chip';
 import { SearchField } from '../../components/inputs/SearchField';
-import { Stack } from '../../components/layout/Stack';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { useGroupNameFormatter } from '../../hooks/useGroups';
@@ -57,6 +54,7 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
         entries={family}
         today={today}
         isCheckInOpen={isCheckInOpen}
+        isIgnoringTaps={flow.isIgnoringTaps}
         formatGroupNames={formatGroupNames}
         onCheckIn={arriving => flow.startCheckIn(family, arriving)}
         onOpenChild={entry =>
@@ -81,48 +79,42 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
         onChangeText={flow.changeQuery}
       />
       {eventRoster.groups.length > 0 && (
-        <ChipRow>
-          <GroupChips
-            allLabel={t('checkIn.station.allGroups', { count: expectedCount })}
-            groups={eventRoster.groups}
-            groupId={groupId}
-            onChange={setGroupId}
-          />
-        </ChipRow>
+        <GroupChips
+          allLabel={t('checkIn.station.allGroups', { count: expectedCount })}
+          groups={eventRoster.groups}
+          groupId={groupId}
+          onChange={setGroupId}
+        />
       )}
       {!isSearching && (
         <DeskPassBanner entries={eventRoster.listEntries(flow.latestParticipantIds)} />
       )}
-      <Stack isFlexible collapsable={false} style={flow.isIgnoringTaps && styles.inert}>
-        <VirtualList
-          // A new key starts a search or another group at the top.
-          key={`${isSearching}/${groupId}`}
-          appearance="separate"
-          items={families}
-          renderItem={renderFamily}
-          getItemType={({ participants }) => participants.length}
-          header={!isCheckInOpen && <WindowBanner event={event} />}
-          empty={
-            <EmptyState
-              illustration={isSearching ? 'search' : 'children'}
-              title={t(isSearching ? 'common.noResults.title' : 'checkIn.station.empty.title')}
-              message={t(
-                isSearching ? 'checkIn.station.noMatches' : 'checkIn.station.empty.message',
-              )}
-              action={groupId === null ? undefined : allGroupsAction}
-            />
-          }
-          footer={
-            <Button
-              variant="plain"
-              isCompact
-              icon={UserPlus}
-              label={t('checkIn.firstVisit.link')}
-              onPress={onFirstVisit}
-            />
-          }
-        />
-      </Stack>
+      <VirtualList
+        // A new key starts a search or another group at the top.
+        key={`${isSearching}/${groupId}`}
+        appearance="separate"
+        items={families}
+        renderItem={renderFamily}
+        getItemType={({ participants }) => participants.length}
+        header={!isCheckInOpen && <WindowBanner event={event} />}
+        empty={
+          <EmptyState
+            illustration={isSearching ? 'search' : 'children'}
+            title={t(isSearching ? 'common.noResults.title' : 'checkIn.station.empty.title')}
+            message={t(isSearching ? 'checkIn.station.noMatches' : 'checkIn.station.empty.message')}
+            action={groupId === null ? undefined : allGroupsAction}
+          />
+        }
+        footer={
+          <Button
+            variant="plain"
+            isCompact
+            icon={UserPlus}
+            label={t('checkIn.firstVisit.link')}
+            onPress={onFirstVisit}
+          />
+        }
+      />
       {flow.draft && (
         <CheckInSheet
           key={flow.draft.participantIds.join()}
@@ -139,5 +131,3 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

@@ -8,6 +8,7 @@ import type { Membership } from '@kinlatch/domain/entities/membership';
 import type { Participant } from '@kinlatch/domain/entities/participant';
 import { isPresent } from '@kinlatch/domain/lists';
 import {
+  getLatestCheckInAt,
   getUndoRefusal,
   isDuplicateCheckIn,
   listFinishedVisits,
@@ -59,7 +60,7 @@ function applyUndo(table: AttendanceTable, item: ItemOf<'undoCheckIn'>, userId: 
   const attendances = item.input.participantIds
     .map(participantId => table[getAttendanceId(item.input.eventId, participantId)])
     .filter(isPresent)
-    .filter(attendance => (attendance.checkedInAt ?? 0) <= item.queuedAt)
+    .filter(attendance => getLatestCheckInAt(attendance) <= item.queuedAt)
     .filter(attendance => getUndoRefusal(attendance, userId, item.queuedAt) === null);
   for (const attendance of attendances) {
     const previous = removeLatestVisit(attendance);
@@ -79,10 +80,10 @@ function applyOverride(
 ): void {
   const checkedOutAt = input.deviceReleasedAt ?? queuedAt;
   const attendances = Object.values(table).filter(
-    ({ participantId, status, checkedInAt }) =>
-      participantId === input.participantId &&
-      status === 'checked_in' &&
-      (checkedInAt ?? 0) <= checkedOutAt,
+    attendance =>
+      attendance.participantId === input.participantId &&
+      attendance.status === 'checked_in' &&
+      getLatestCheckInAt(attendance) <= checkedOutAt,
   );
   for (const attendance of attendances) {
     table[attendance.id] = {

@@ -1,3 +1,4 @@
+import type { ActionOutput } from '@kinlatch/domain/actions';
 import { SECOND_MS } from '@kinlatch/domain/time';
 import type { AppServices } from '../app-services';
 import type { Unsubscribe } from '../device/device-services';
@@ -31,10 +32,11 @@ async function sendItem(
       ? null
       : listParticipantIds(item).map(participantId => ({ participantId, reasonCode }));
   }
-  const { output } = result;
-  return typeof output === 'object' && output !== null
-    ? output.results.filter(outcome => outcome.status === 'refused')
-    : [];
+  if (action === 'overrideRelease') {
+    return [];
+  }
+  const { results } = result.output as ActionOutput<typeof action>;
+  return results.filter(outcome => outcome.status === 'refused');
 }
 
 function findPendingItem({ storage }: SenderServices, scope: Scope): QueueItem | undefined {

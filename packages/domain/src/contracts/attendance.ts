@@ -21,6 +21,7 @@ export type CheckInReasonCode =
   | 'missing_guardian'
   | 'missing_emergency_contact'
   | 'participant_archived'
+  | 'not_expected'
   | 'forbidden'
   | 'not_found';
 

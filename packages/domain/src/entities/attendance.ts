@@ -10,6 +10,8 @@ export type ReleaseMethod = 'qr' | 'pin' | 'override';
 /** One stay of a participant at an event. Every field is null on a `no_show`. */
 export interface Visit {
   checkedInAt: number | null;
+  /** The latest of the check-ins that were merged into this visit. Null while they all share `checkedInAt`. */
+  lastCheckedInAt: number | null;
   checkedInBy: string | null;
   checkedInByName: string | null;
   checkInMethod: CheckInMethod | null;
@@ -35,6 +37,7 @@ export interface StationCheckIn {
 
 export const EMPTY_VISIT: Visit = {
   checkedInAt: null,
+  lastCheckedInAt: null,
   checkedInBy: null,
   checkedInByName: null,
   checkInMethod: null,

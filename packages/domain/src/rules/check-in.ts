@@ -51,6 +51,11 @@ export function listFinishedVisits(attendance: Attendance | undefined): Visit[] 
     : [];
 }
 
+/** When the participant was last seen arriving. A release dated before this does not end the visit. */
+export function getLatestCheckInAt({ lastCheckedInAt, checkedInAt }: Visit): number {
+  return lastCheckedInAt ?? checkedInAt ?? 0;
+}
+
 export function isConfirmedByAnother({ confirmedBy, checkedInBy }: Visit): boolean {
   return confirmedBy !== null && confirmedBy !== checkedInBy;
 }

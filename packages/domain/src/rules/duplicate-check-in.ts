@@ -4,19 +4,25 @@ import {
   type StationCheckIn,
   type Visit,
 } from '../entities/attendance';
-import { isConfirmedByAnother } from './check-in';
+import { getLatestCheckInAt, isConfirmedByAnother } from './check-in';
 
 function mergeIntoVisit(visit: Visit, duplicate: StationCheckIn): Visit {
   const isSamePerson = visit.checkedInBy === duplicate.checkedInBy;
+  const latestAt = getLatestCheckInAt(visit);
   if (visit.checkedInAt !== null && visit.checkedInAt <= duplicate.checkedInAt) {
-    return isSamePerson || isConfirmedByAnother(visit)
-      ? visit
-      : { ...visit, confirmedBy: duplicate.checkedInBy };
+    return {
+      ...visit,
+      lastCheckedInAt:
+        duplicate.checkedInAt > latestAt ? duplicate.checkedInAt : visit.lastCheckedInAt,
+      confirmedBy:
+        isSamePerson || isConfirmedByAnother(visit) ? visit.confirmedBy : duplicate.checkedInBy,
+    };
   }
   return {
     ...visit,
     ...duplicate,
     checkInMethod: 'station',
+    lastCheckedInAt: latestAt,
     confirmedBy: isSamePerson ? visit.confirmedBy : visit.checkedInBy,
   };
 }
