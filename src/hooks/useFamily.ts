@@ -9,10 +9,8 @@ import { useNow } from './useNow';
 import { useRoster } from './useRoster';
 import { useSession } from './useSession';
 
-/** A pickup contact may not listen to attendances, so polling is their only source of changes. */
-const PICKUP_CONTACT_POLLING_INTERVAL_MS = 15 * SECOND_MS;
-/** For the few changes of a token that no listener observes. */
-const GUARDIAN_POLLING_INTERVAL_MS = 2 * MINUTE_MS;
+const SHORT_POLLING_INTERVAL_MS = 15 * SECOND_MS;
+const LONG_POLLING_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** False for staff who are neither a guardian nor a pickup contact of any participant. */
 export function useIsCollector(): boolean {
@@ -34,16 +32,18 @@ export function useFamily(pollingIntervalMs = 0): QueryState<FamilyOverview> {
   });
 }
 
-/** Polls only while the user holds a pass, or is a pickup contact who could receive one. */
+/**
+ * Polls while the user holds a pass or could receive one. A pickup contact may not listen to
+ * attendances, so they poll often. For a guardian, polling only covers a reload that failed.
+ */
 export function useFamilyPolling(): void {
   const { settings } = useSession().organisation;
   const { passes = [], children = [] } = useFamily().data ?? {};
   const events = useTodayEvents().data ?? [];
   const now = useNow();
-  const isPickupContact = children.some(({ isGuardian }) => !isGuardian);
   const isEventOpen = events.some(event => getEventStatus(event, settings, now) === 'open');
-  const intervalMs = isPickupContact
-    ? PICKUP_CONTACT_POLLING_INTERVAL_MS
-    : GUARDIAN_POLLING_INTERVAL_MS;
-  useFamily(passes.length > 0 || (isPickupContact && isEventOpen) ? intervalMs : 0);
+  const intervalMs = children.every(({ isGuardian }) => isGuardian)
+    ? LONG_POLLING_INTERVAL_MS
+    : SHORT_POLLING_INTERVAL_MS;
+  useFamily(passes.length > 0 || isEventOpen ? intervalMs : 0);
 }

@@ -1,15 +1,12 @@
 import { getAttendanceId } from '@kinlatch/domain/entities/attendance';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinlatch/domain/time';
 import { createMember, listDocuments } from '../../dev/factories/organisations';
-import {
-  buildGuardian,
-  buildPickupContact,
-  createParticipants,
-} from '../../dev/factories/roster';
+import { buildGuardian, buildPickupContact, createParticipants } from '../../dev/factories/roster';
 import { backend, checkIn, createFamilyFixture, expectRefusal } from '../support/backend';
 import {
   buildContactInput,
   fetchPass,
+  getLinkFields,
   lockPasses,
   releaseWithPass,
   restrictPerson,
@@ -24,7 +21,7 @@ async function createCheckedInFixture(contactFields = {}) {
   const contact = await createMember(org, 'pickup_contact');
   await parent.call(
     'savePickupContact',
-    buildContactInput(participant, { email: contact.email, ...contactFields }),
+    buildContactInput(participant, { ...getLinkFields(contact), ...contactFields }),
   );
   await checkIn(volunteer, event, [participant]);
   return {

@@ -4,7 +4,13 @@ import { createMember, listDocuments, readDocument } from '../../dev/factories/o
 import { buildGuardian, buildPickupContact, createParticipant } from '../../dev/factories/roster';
 import { getPortraitBase64 } from '../../dev/seed/portraits';
 import { checkIn, createFamilyFixture, expectRefusal } from '../support/backend';
-import { buildContactInput, fetchPass, restrictPerson, verifyPass } from '../support/family';
+import {
+  buildContactInput,
+  fetchPass,
+  getLinkFields,
+  restrictPerson,
+  verifyPass,
+} from '../support/family';
 import { readPickupCode } from '../support/passes';
 
 /** Mia and Leo are checked in. `father` is a guardian of Leo only. */
@@ -72,7 +78,7 @@ describe('savePickupContact', () => {
   it('returns forbidden to a volunteer and to the child’s pickup contact', async () => {
     const { org, admin, volunteer, participant } = await createFamilyFixture();
     const contact = await createMember(org, 'pickup_contact');
-    await admin.call('savePickupContact', buildContactInput(participant, { email: contact.email }));
+    await admin.call('savePickupContact', buildContactInput(participant, getLinkFields(contact)));
     for (const caller of [volunteer, contact]) {
       await expectRefusal(
         caller.call('savePickupContact', buildContactInput(participant)),
@@ -101,10 +107,18 @@ describe('savePickupContact', () => {
 
   it('returns contact_restricted for a restricted name, phone or member', async () => {
     const { org, admin, parent, participant } = await createFamilyFixture();
-    const { userId, email } = await createMember(org, 'parent', { displayName: 'Carl Voss' });
-    await restrictPerson(admin, participant, { name: 'Carl Voss', phone: '+12025550166', userId });
+    const member = await createMember(org, 'parent', { displayName: 'Carl Voss' });
+    await restrictPerson(admin, participant, {
+      name: 'Carl Voss',
+      phone: '+12025550166',
+      userId: member.userId,
+    });
 
-    for (const fields of [{ name: 'CARL VÖSS' }, { phone: '+12025550166' }, { email }]) {
+    for (const fields of [
+      { name: 'CARL VÖSS' },
+      { phone: '+12025550166' },
+      getLinkFields(member),
+    ]) {
       await expectRefusal(
         parent.call('savePickupContact', buildContactInput(participant, fields)),
         'contact_restricted',
@@ -127,6 +141,12 @@ describe('savePickupContact', () => {
       status: 'invited',
       requiresPhoneSuffix: true,
     });
+  });
+
+  it('returns contact_email_mismatch for the email of a member with another name and phone', async () => {
+    const { parent, volunteer, participant } = await createFamilyFixture();
+    const input = buildContactInput(participant, { email: volunteer.email, phone: '+12025559999' });
+    await expectRefusal(parent.call('savePickupContact', input), 'contact_email_mismatch');
   });
 
   it.each([
@@ -185,7 +205,10 @@ describe('removePickupContact', () => {
   it('revokes the code for that child only', async () => {
     const { org, parent, volunteer, mia, leo } = await createSiblingFixture();
     const contact = await createMember(org, 'pickup_contact');
-    const input = buildContactInput(mia, { email: contact.email, otherParticipantIds: [leo.id] });
+    const input = buildContactInput(mia, {
+      ...getLinkFields(contact),
+      otherParticipantIds: [leo.id],
+    });
     await parent.call('savePickupContact', input);
     const pass = await fetchPass(contact);
 

@@ -44,6 +44,11 @@ export function buildContactInput(participant, fields = {}) {
   };
 }
 
+/** The contact fields that link a record to `member`. */
+export function getLinkFields({ email, phone }) {
+  return { email, phone };
+}
+
 export function restrictPerson(admin, participant, fields) {
   return admin.call('saveRestriction', {
     id: randomUUID(),

@@ -117,6 +117,8 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('contact-form');
     await app.pressControl('Save');
     await app.waitForText('Passes to share');
+    await app.launchApp(church.parent);
+    await app.pressControl('Contacts');
     await app.captureScreen('contacts');
     await app.pressControl(/^Rosa Rivera/);
     await app.captureScreen('contact-edit');
@@ -124,7 +126,7 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('contact-remove');
     await app.launchApp(church.admin);
     await app.openRoute('ParticipantDetail', { participantId: church.mia.id });
-    await app.scrollToText('Nora Walsh');
+    await app.pressControl('Pickup');
     await app.captureScreen('contacts-section');
   },
 

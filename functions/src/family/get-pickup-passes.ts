@@ -2,6 +2,7 @@ import type { FamilyOverview } from '@kinlatch/domain/contracts/family';
 import { type Attendance, getAttendanceId } from '@kinlatch/domain/entities/attendance';
 import { type FamilyChild, getChildIdentity } from '@kinlatch/domain/entities/family';
 import { isPresent, removeDuplicates, sortByKey } from '@kinlatch/domain/lists';
+import { getUndoRefusal, UNDO_WINDOW_MS } from '@kinlatch/domain/rules/check-in';
 import { getStartOfDay } from '@kinlatch/domain/time';
 import type { ActionContext } from '../actions/context';
 import { listPresentEventIds } from '../attendance/presence';
@@ -40,6 +41,12 @@ async function loadChildRecord(
   };
 }
 
+function getUndoableUntil({ userId, now }: ActionContext, attendance: Attendance): number | null {
+  const { syncedAt } = attendance;
+  const isUndoable = syncedAt !== null && getUndoRefusal(attendance, userId, now) === null;
+  return isUndoable ? syncedAt + UNDO_WINDOW_MS : null;
+}
+
 function toFamilyChild(context: ActionContext, record: ChildRecord): FamilyChild {
   const { participant, contacts, openAttendances, releasedAttendances } = record;
   const isGuardian = hasParticipantAccess(context, contacts, ['guardian']);
@@ -55,6 +62,7 @@ function toFamilyChild(context: ActionContext, record: ChildRecord): FamilyChild
       checkedInAt: attendance.checkedInAt,
       checkedOutAt: attendance.checkedOutAt,
       releasedToName: isGuardian ? attendance.releasedToName : null,
+      undoableUntil: getUndoableUntil(context, attendance),
     })),
   };
 }

@@ -1,6 +1,7 @@
 import type { Attendance } from '@kinlatch/domain/entities/attendance';
 import { getChildIdentity, type PickupPass } from '@kinlatch/domain/entities/family';
 import type { PickupCode } from '@kinlatch/domain/entities/pickup';
+import { sortByKey } from '@kinlatch/domain/lists';
 import { type Collector, listAuthorisedCollectors } from '@kinlatch/domain/rules/collectors';
 import { getCodeStatus } from '@kinlatch/domain/rules/pickup-codes';
 import type { OrgContext } from '../actions/context';
@@ -59,11 +60,13 @@ export async function loadPass(context: OrgContext, code: PickupCode): Promise<P
     collectorName: firstEntry.collector.name,
     collectorPhotoId: firstEntry.collector.photoId,
     participantIds: presentEntries.map(({ participant }) => participant.id),
-    children: entries.map(({ participant, attendance }) => ({
-      ...getChildIdentity(participant),
-      attendanceId: attendance.id,
-      checkedOutAt: attendance.checkedOutAt,
-    })),
+    children: sortByKey(entries, entry => entry.participant.birthDate).map(
+      ({ participant, attendance }) => ({
+        ...getChildIdentity(participant),
+        attendanceId: attendance.id,
+        checkedOutAt: attendance.checkedOutAt,
+      }),
+    ),
     pin: derivePin(context.dependencies.secrets, code.qrToken),
     qrToken: code.qrToken,
     expiresAt: code.expiresAt,

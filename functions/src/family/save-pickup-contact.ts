@@ -6,13 +6,10 @@ import { isPresent } from '@kinlatch/domain/lists';
 import { isRestricted, type PersonIdentity } from '@kinlatch/domain/rules/collectors';
 import type { PhotoChange } from '@kinlatch/domain/schemas/fields';
 import { isSameName } from '@kinlatch/domain/text';
-import { DAY_MS } from '@kinlatch/domain/time';
 import type { ActionContext } from '../actions/context';
-import { consumeRateLimit, type RateLimit } from '../actions/rate-limit';
 import { RefusalError } from '../actions/refusal-error';
 import { listPresentEventIds } from '../attendance/presence';
 import type { ParticipantRecord } from '../contacts/participant-access';
-import { ensureMembership } from '../members/ensure-membership';
 import { applyPhotoChange } from '../photos/apply-photo-change';
 import { loadCollectorCodes } from '../pickup-codes/code-coverage';
 import { issueToken } from '../pickup-codes/issue-token';
@@ -23,34 +20,9 @@ import {
   getEditableRecords,
   listRemovals,
 } from './contact-changes';
+import { linkMember } from './link-member';
 
 type Input = ParsedInput<'savePickupContact'>;
-
-/** Keeps one guardian from exhausting the organisation's daily invitations. */
-const GUARDIAN_INVITATION_LIMIT: RateLimit = {
-  name: 'contactInvitations',
-  windows: [{ maxCount: 20, durationMs: DAY_MS }],
-};
-
-async function linkMember(
-  context: ActionContext,
-  { email, name }: Input,
-  storedContacts: readonly PickupContact[],
-): Promise<Membership | null> {
-  if (email === null) {
-    return null;
-  }
-  const { membership } = context;
-  if (membership.role !== 'admin' && !storedContacts.some(contact => contact.email === email)) {
-    await consumeRateLimit(context, GUARDIAN_INVITATION_LIMIT, membership.id);
-  }
-  return ensureMembership(context, {
-    email,
-    displayName: name,
-    role: 'pickup_contact',
-    isLinkedToParticipant: true,
-  });
-}
 
 /** Checks the stored record too, so that editing a restricted contact cannot detach them from the restriction. */
 function assertUnrestricted(

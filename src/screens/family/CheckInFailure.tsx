@@ -4,7 +4,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import type { LinkAction } from '../../components/buttons/TextLink';
 import { Banner } from '../../components/feedback/Banner';
-import { useAnnouncement } from '../../components/feedback/use-announcement';
 import { getErrorText } from '../../i18n/error-text';
 import { useTranslation } from '../../i18n/use-translation';
 import type { RequestError } from '../../services/firebase/request-error';
@@ -19,8 +18,7 @@ export function CheckInFailure({
 }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const title = t('family.checkIn.refused', { name: child.firstName });
-  useAnnouncement(title);
+  const title = t('family.checkIn.refused', { names: child.firstName, count: 1 });
   const nextStep: LinkAction =
     error.reasonCode === 'missing_emergency_contact'
       ? {

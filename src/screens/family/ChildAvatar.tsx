@@ -1,11 +1,11 @@
 import type { ChildIdentity } from '@kinlatch/domain/entities/family';
 import { getFullName } from '@kinlatch/domain/entities/participant';
 import type { ReactElement } from 'react';
-import type { AvatarProps } from '../../components/media/Avatar';
+import { Avatar, type AvatarProps } from '../../components/media/Avatar';
 import { useFamily } from '../../hooks/useFamily';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { useSession } from '../../hooks/useSession';
-import { PersonAvatar } from '../shared/PersonAvatar';
-import { FamilyAvatar } from './FamilyAvatar';
+import { useFamilyPhotoUri } from './useFamilyPhotoUri';
 
 interface ChildAvatarProps extends Pick<AvatarProps, 'size' | 'isPresent'> {
   child: ChildIdentity;
@@ -16,10 +16,8 @@ export function ChildAvatar({ child, ...props }: ChildAvatarProps): ReactElement
   const isOwnChild = useFamily().data?.children.some(
     ({ id, isGuardian }) => id === child.id && isGuardian,
   );
-  const avatarProps = { ...props, name: getFullName(child), photoId: child.photoId };
-  return isStaff || isOwnChild ? (
-    <PersonAvatar {...avatarProps} />
-  ) : (
-    <FamilyAvatar {...avatarProps} participantId={child.id} />
-  );
+  const isReadable = isStaff || isOwnChild;
+  const documentUri = usePhotoUri(isReadable ? child.photoId : null);
+  const actionUri = useFamilyPhotoUri(child.id, isReadable ? null : child.photoId);
+  return <Avatar {...props} name={getFullName(child)} photoUri={documentUri ?? actionUri} />;
 }

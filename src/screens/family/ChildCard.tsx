@@ -30,19 +30,26 @@ export function ChildCard({
   const visit = getCurrentVisit(child);
   const badge = useStatusBadge()(visit);
   const isCheckedIn = visit?.checkedOutAt === null;
-  const subtitle = visit?.releasedToName
-    ? t('family.status.leftWith', { name: visit.releasedToName })
-    : joinDetails(
-        groupNames || visit?.eventName,
-        isCheckedIn && visit.checkedInAt !== null && formatTime(visit.checkedInAt),
-      );
 
+  function getSubtitle(): string {
+    if (isCheckedIn && visit.checkedInAt !== null) {
+      const time = formatTime(visit.checkedInAt);
+      return groupNames === '' ? t('common.inAt', { time }) : joinDetails(groupNames, time);
+    }
+    return visit?.releasedToName
+      ? t('family.status.leftWith', { name: visit.releasedToName })
+      : groupNames;
+  }
+
+  const subtitle = getSubtitle();
   const summary = (
     <Row>
       <ChildAvatar child={child} size={60} isPresent={isCheckedIn} />
       <Row gap={4} justify="space-between" isWrapping isFlexible>
         <View style={styles.text}>
-          <Text variant="title">{child.firstName}</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.1}>
+            {child.firstName}
+          </Text>
           {subtitle !== '' && (
             <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
               {subtitle}

@@ -7,6 +7,7 @@ import { CheckInFailure } from './CheckInFailure';
 import { CheckInPrompt } from './CheckInPrompt';
 import { ChildCard } from './ChildCard';
 import { ChildCheckIn } from './ChildCheckIn';
+import { UndoCheckIn } from './UndoCheckIn';
 import { useSelfCheckIn } from './useSelfCheckIn';
 
 /** The children's cards with self check-in. Siblings who are awaited at one event also share one button. */
@@ -31,6 +32,7 @@ export function ChildList({ familyChildren }: { familyChildren: FamilyChild[] })
             {error && getCurrentVisit(child)?.checkedOutAt !== null && (
               <CheckInFailure child={child} error={error} />
             )}
+            <UndoCheckIn child={child} />
             {events.map(event => (
               <ChildCheckIn
                 key={event.id}

@@ -8,6 +8,7 @@ import { ScrollToViewContext } from '../../components/layout/ScrollContent';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { useTranslation } from '../../i18n/use-translation';
+import { toggleItem } from '../../utils/toggle-item';
 import { ChildAvatar } from './ChildAvatar';
 import type { ContactForm, ContactFormOutput, ContactFormValues } from './contact-form';
 
@@ -39,11 +40,7 @@ export function ChildSelectionField({ form, options }: ChildSelectionFieldProps)
         leading={<ChildAvatar child={child} size={36} />}
         title={getFullName(child)}
         selection={{ role: 'checkbox', isSelected }}
-        onPress={() =>
-          onChange(
-            isSelected ? selectedIds.filter(id => id !== child.id) : [...selectedIds, child.id],
-          )
-        }
+        onPress={() => onChange(toggleItem(selectedIds, child.id))}
       />
     );
   }

@@ -42,6 +42,7 @@ export function ComingUp({ ownChildren }: { ownChildren: FamilyChild[] }): React
   }
 
   function renderEvent(event: OrgEvent): ReactElement {
+    const names = listExpectedChildren(ownChildren, event).map(({ firstName }) => firstName);
     const time = formatTime(getCheckInOpensAt(event, organisation.settings));
     return (
       <ListRow
@@ -50,7 +51,7 @@ export function ComingUp({ ownChildren }: { ownChildren: FamilyChild[] }): React
         title={event.name}
         subtitle={joinDetails(
           `${formatRelativeDay(event.startsAt)}, ${formatTime(event.startsAt)}`,
-          formatList(listExpectedChildren(ownChildren, event).map(({ firstName }) => firstName)),
+          names.length < ownChildren.length && formatList(names),
         )}
         badge={
           isEventOnDate(event, organisation, today)

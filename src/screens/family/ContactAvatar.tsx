@@ -1,10 +1,8 @@
 import type { PickupContactSummary } from '@kinlatch/domain/entities/family';
 import type { ReactElement } from 'react';
-import { useSession } from '../../hooks/useSession';
-import { PersonAvatar } from '../shared/PersonAvatar';
-import { FamilyAvatar } from './FamilyAvatar';
+import { Avatar } from '../../components/media/Avatar';
+import { useContactPhotoUri } from './useFamilyPhotoUri';
 
-/** A joined contact's photo can belong to their membership, which only staff read from Firestore. */
 export function ContactAvatar({
   contact,
   size,
@@ -12,16 +10,5 @@ export function ContactAvatar({
   contact: PickupContactSummary;
   size?: number;
 }): ReactElement {
-  const { isStaff } = useSession();
-  const {
-    name,
-    photoId,
-    memberStatus,
-    participantIds: [participantId = ''],
-  } = contact;
-  return isStaff || memberStatus === null ? (
-    <PersonAvatar name={name} photoId={photoId} size={size} />
-  ) : (
-    <FamilyAvatar name={name} photoId={photoId} size={size} participantId={participantId} />
-  );
+  return <Avatar name={contact.name} photoUri={useContactPhotoUri(contact)} size={size} />;
 }

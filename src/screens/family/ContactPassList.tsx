@@ -13,7 +13,11 @@ export function ContactPassList(): ReactElement | null {
       <SectionHeader title={t('family.share.title')} />
       <ListGroup>
         {passes.map(pass => (
-          <ContactPassRow key={pass.id} pass={pass} />
+          <ContactPassRow
+            key={pass.id}
+            pass={pass}
+            showsEventName={passes.some(({ eventId }) => eventId !== pass.eventId)}
+          />
         ))}
       </ListGroup>
     </>

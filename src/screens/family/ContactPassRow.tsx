@@ -13,7 +13,13 @@ import { usePassRenewal } from './usePassRenewal';
 import { usePassSharing } from './usePassSharing';
 
 /** The pass of a pickup contact without an account. */
-export function ContactPassRow({ pass }: { pass: PickupPass }): ReactElement {
+export function ContactPassRow({
+  pass,
+  showsEventName,
+}: {
+  pass: PickupPass;
+  showsEventName: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
   const { sharePass, isPreparing } = usePassSharing();
@@ -26,7 +32,7 @@ export function ContactPassRow({ pass }: { pass: PickupPass }): ReactElement {
       title={pass.collectorName}
       subtitle={
         isActive
-          ? joinDetails(formatList(listWaitingNames(pass)), pass.eventName)
+          ? joinDetails(formatList(listWaitingNames(pass)), showsEventName && pass.eventName)
           : t(`family.pass.${state}.title`)
       }
       trailing={

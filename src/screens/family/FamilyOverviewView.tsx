@@ -9,12 +9,13 @@ import { ListRow } from '../../components/lists/ListRow';
 import { IconTile } from '../../components/media/IconTile';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
+import { NotificationPermissionBanner } from '../inbox/NotificationPermissionBanner';
 import { ChildList } from './ChildList';
 import { ComingUp } from './ComingUp';
 import { ContactPassList } from './ContactPassList';
+import { LocationCard } from './LocationCard';
 import { PassCard } from './PassCard';
 import { QrCard } from './QrCard';
-import { ReminderPermissions } from './ReminderPermissions';
 
 export function FamilyOverviewView({ family }: { family: FamilyOverview }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function FamilyOverviewView({ family }: { family: FamilyOverview }): Reac
           onPress={() => navigate('Pass')}
         />
       )}
-      {!hasPass && !isParent && (
+      {!hasPass && !isParent && family.children.some(({ visits }) => visits.length === 0) && (
         <Banner
           tone="primary"
           icon={QrCodeIcon}
@@ -47,11 +48,12 @@ export function FamilyOverviewView({ family }: { family: FamilyOverview }): Reac
           message={t('family.pass.noneMessage')}
         />
       )}
+      <NotificationPermissionBanner />
       <ChildList familyChildren={family.children} />
       {isParent && (
         <>
           <ContactPassList />
-          <ReminderPermissions />
+          <LocationCard />
           <ComingUp ownChildren={ownChildren} />
           <ListGroup>
             {hasPass && (

@@ -34,7 +34,7 @@ export function PassCard({
     />
   ) : (
     <Card>
-      <UnusablePass pass={pass} state={state} />
+      <UnusablePass pass={pass} state={state} iconSize={52} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { getCurrentVisit, getPassState } from '@kinlatch/domain/rules/passes';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
@@ -5,6 +6,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Card } from '../../components/lists/Card';
 import { useFamily } from '../../hooks/useFamily';
+import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
@@ -20,6 +22,7 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
   const { t } = useTranslation();
   const { photoId } = useSession().membership;
   const familyQuery = useFamily();
+  const now = useNow();
   const { passes = [], contactPasses = [], children = [] } = familyQuery.data ?? {};
   const { passId, showsCheckInCode } = route.params ?? {};
   const pass = showsCheckInCode ? undefined : (passes.find(({ id }) => id === passId) ?? passes[0]);
@@ -27,6 +30,7 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
   const isParent = ownChildren.length > 0;
 
   if (pass) {
+    const isActive = getPassState(pass, now) === 'active';
     const menu = isParent && (
       <PassMenu
         pass={pass}
@@ -35,7 +39,7 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
       />
     );
     return (
-      <PassFrame title={t('family.pass.title')} headerRight={menu} showsQrCode>
+      <PassFrame title={t('family.pass.title')} headerRight={menu} showsQrCode={isActive}>
         {passes.length > 1 && (
           <SegmentedControl
             options={passes.map(({ id, eventName }) => ({ value: id, label: eventName }))}
@@ -44,7 +48,9 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
           />
         )}
         <PassTicket pass={{ ...pass, collectorPhotoId: photoId }} />
-        <IconNote icon={WifiOff} text={t('family.pass.saved')} color="white" isCentred />
+        {isActive && (
+          <IconNote icon={WifiOff} text={t('family.pass.saved')} color="white" isCentred />
+        )}
       </PassFrame>
     );
   }
@@ -64,6 +70,7 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
     );
   }
 
+  const hasPickups = children.some(child => getCurrentVisit(child)?.checkedOutAt);
   return (
     <PassFrame title={t('family.pass.title')} showsQrCode={false}>
       <Card>
@@ -71,7 +78,7 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
           {() => (
             <EmptyState
               illustration="shield"
-              title={t('family.pass.noneTitle')}
+              title={t(hasPickups ? 'family.pass.allCollectedTitle' : 'family.pass.noneTitle')}
               message={t('family.pass.noneMessage')}
             />
           )}

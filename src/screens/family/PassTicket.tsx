@@ -52,7 +52,7 @@ export function PassTicket({ pass }: { pass: PickupPass }): ReactElement {
         </Stack>
       ) : (
         <View style={styles.unusable}>
-          <UnusablePass pass={pass} state={state} />
+          <UnusablePass pass={pass} state={state} iconSize={120} />
         </View>
       )}
     </Ticket>

@@ -35,6 +35,10 @@ export function PickupContactCard({
   const badge = useValidityBadge(contact);
   const { name, relation, phone, memberStatus, participantIds } = contact;
   const collectable = familyChildren.filter(({ id }) => participantIds.includes(id));
+  const deliveryText =
+    contact.active &&
+    memberStatus !== 'suspended' &&
+    t(`family.contacts.delivery.${memberStatus ?? 'shared'}`);
   const childNames = formatList(collectable.map(({ firstName }) => firstName));
 
   return (
@@ -56,13 +60,11 @@ export function PickupContactCard({
               {name}
             </Text>
             <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
-              {joinDetails(relation, formatPhone(phone))}
+              {joinDetails(relation, deliveryText)}
             </Text>
-            {contact.active && memberStatus !== 'suspended' && (
-              <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
-                {t(`family.contacts.delivery.${memberStatus ?? 'shared'}`)}
-              </Text>
-            )}
+            <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3}>
+              {formatPhone(phone)}
+            </Text>
           </Stack>
           <Icon icon={ChevronRight} color="muted" size={20} />
         </Row>

@@ -2,7 +2,6 @@ import { pickupContactFormSchema } from '@kinlatch/domain/contracts/family';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/feedback/Banner';
-import { useToast } from '../../components/feedback/ToastProvider';
 import {
   EMAIL_INPUT_PROPS,
   FormTextField,
@@ -13,7 +12,7 @@ import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useToday } from '../../hooks/useNow';
-import { useServices } from '../../hooks/useServices';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
@@ -23,13 +22,14 @@ import { FormScreen } from '../shared/FormScreen';
 import { PhotoField } from '../shared/PhotoField';
 import { ChildSelectionField } from './ChildSelectionField';
 import { RemoveContactButton } from './RemoveContactButton';
+import { useContactPhotoUri } from './useFamilyPhotoUri';
 import { ValidityFields } from './ValidityFields';
 
 export function PickupContactEditScreen({ route }: ScreenProps<'PickupContactEdit'>): ReactElement {
   const { contact, childOptions, selectedChildIds } = route.params;
   const { t } = useTranslation();
-  const { haptics } = useServices();
-  const showToast = useToast();
+  const showSuccess = useSuccessFeedback();
+  const photoUri = useContactPhotoUri(contact);
   const today = useToday();
   const saveContact = useAction('savePickupContact');
   const form = useValidatedForm(pickupContactFormSchema, {
@@ -55,9 +55,8 @@ export function PickupContactEditScreen({ route }: ScreenProps<'PickupContactEdi
       otherParticipantIds,
       removedParticipantIds: contact?.participantIds.filter(id => !participantIds.includes(id)),
     });
-    haptics.playFeedback(result.isSuccess ? 'success' : 'error');
     if (result.isSuccess) {
-      showToast({ message: t('family.contacts.saved', { name: details.name }) });
+      showSuccess(t('family.contacts.saved', { name: details.name }));
       leaveScreen();
     }
   });
@@ -81,7 +80,12 @@ export function PickupContactEditScreen({ route }: ScreenProps<'PickupContactEdi
         <Banner tone="warning" icon={Ban} message={t('family.contacts.inactiveMessage')} />
       )}
       <Stack gap={4}>
-        <PhotoField control={control} name="photo" currentPhotoId={contact?.photoId ?? null} />
+        <PhotoField
+          control={control}
+          name="photo"
+          currentPhotoId={null}
+          currentPhotoUri={photoUri}
+        />
         <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.5}>
           {t('family.contacts.photoHint')}
         </Text>

@@ -7,6 +7,8 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
+import { SectionHeader } from '../../components/lists/SectionHeader';
+import { useFamily } from '../../hooks/useFamily';
 import { useTranslation } from '../../i18n/use-translation';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryView } from '../shared/QueryView';
@@ -20,6 +22,7 @@ export function PickupContactsScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const contactsQuery = useOwnPickupContacts();
+  const hasContactPasses = Boolean(useFamily().data?.contactPasses.length);
   const childOptions = contactsQuery.data?.children ?? [];
   const addAction = {
     icon: Plus,
@@ -47,6 +50,8 @@ export function PickupContactsScreen(): ReactElement {
     }
     return (
       <>
+        <ContactPassList />
+        {hasContactPasses && <SectionHeader title={t('family.contacts.all')} />}
         {contacts.map(contact => (
           <PickupContactCard
             key={[contact.id, ...contact.participantIds].join()}
@@ -55,7 +60,6 @@ export function PickupContactsScreen(): ReactElement {
           />
         ))}
         <IconNote icon={ShieldCheck} text={t('family.contacts.explanation')} />
-        <ContactPassList />
       </>
     );
   }

@@ -6,7 +6,7 @@ import { useToast } from '../../components/feedback/ToastProvider';
 import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useServices } from '../../hooks/useServices';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { getErrorText } from '../../i18n/error-text';
 import { useTranslation } from '../../i18n/use-translation';
 import { isRetryable } from '../../services/firebase/request-error';
@@ -23,7 +23,7 @@ export function RemoveContactButton({
   onRemoved,
 }: RemoveContactButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const showSuccess = useSuccessFeedback();
   const { formatList } = useFormatters();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -33,9 +33,8 @@ export function RemoveContactButton({
   async function removeContact(): Promise<void> {
     const [participantId = '', ...otherParticipantIds] = participantIds;
     const result = await removal.run({ id, participantId, otherParticipantIds });
-    haptics.playFeedback(result.isSuccess ? 'success' : 'error');
     if (result.isSuccess) {
-      showToast({ message: t('family.contacts.removed', { name }) });
+      showSuccess(t('family.contacts.removed', { name }));
       onRemoved();
     } else {
       const action = isRetryable(result.error)

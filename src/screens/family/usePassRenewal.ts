@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { useAction } from '../../hooks/useAction';
 import { useFamily } from '../../hooks/useFamily';
-import { useServices } from '../../hooks/useServices';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { getErrorText } from '../../i18n/error-text';
 import { useTranslation } from '../../i18n/use-translation';
 
@@ -16,7 +16,7 @@ interface PassRenewal {
 
 export function usePassRenewal(pass: PickupPass | undefined): PassRenewal {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const showSuccess = useSuccessFeedback();
   const showToast = useToast();
   const children = useFamily().data?.children ?? [];
   const regeneration = useAction('regeneratePickupCodes');
@@ -29,10 +29,9 @@ export function usePassRenewal(pass: PickupPass | undefined): PassRenewal {
   return {
     async renewPass() {
       const result = await regeneration.run({ attendanceId });
-      haptics.playFeedback(result.isSuccess ? 'success' : 'error');
       if (result.isSuccess) {
         setReplacedToken(pass.qrToken);
-        showToast({ message: t('family.pass.renewed') });
+        showSuccess(t('family.pass.renewed'));
       } else {
         showToast({ message: getErrorText(t, result.error), isError: true });
       }

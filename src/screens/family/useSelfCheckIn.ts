@@ -7,7 +7,6 @@ import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useArrivedEventIds, useCheckInEvents } from '../../hooks/useGeofence';
 import { useServices } from '../../hooks/useServices';
-import { getErrorText } from '../../i18n/error-text';
 import { useTranslation } from '../../i18n/use-translation';
 import type { RequestError } from '../../services/firebase/request-error';
 
@@ -41,36 +40,19 @@ export function useSelfCheckIn(): SelfCheckIn {
   const events = useCheckInEvents();
   const arrivedEventIds = useArrivedEventIds();
   const checkInRequest = useAction('checkInParticipants');
-  const undoRequest = useAction('undoCheckIn');
   const [pendingIds, setPendingIds] = useState<string[]>([]);
   const [errorsById, setErrorsById] = useState<SelfCheckIn['errorsById']>({});
 
-  async function undoCheckIn(eventId: string, participantIds: string[]): Promise<void> {
-    const result = await undoRequest.run({ eventId, participantIds });
-    const error = result.isSuccess
-      ? result.output.results.find(item => item.status === 'refused')
-      : result.error;
-    showToast(
-      error
-        ? { message: getErrorText(t, error), isError: true }
-        : { message: t('family.checkIn.undone') },
-    );
-  }
-
-  function showConfirmation(eventId: string, children: readonly FamilyChild[]): void {
+  /** A refusal takes precedence, since the card that explains it may be off screen. */
+  function showResult(children: readonly FamilyChild[], errors: SelfCheckIn['errorsById']): void {
+    const refused = children.filter(({ id }) => id in errors);
+    const isError = refused.length > 0;
+    const names = (isError ? refused : children).map(({ firstName }) => firstName);
+    const parameters = { names: formatList(names), count: names.length };
+    haptics.playFeedback(isError ? 'error' : 'success');
     showToast({
-      message: t('family.checkIn.done', {
-        names: formatList(children.map(({ firstName }) => firstName)),
-        count: children.length,
-      }),
-      action: {
-        label: t('family.checkIn.undo'),
-        onPress: () =>
-          undoCheckIn(
-            eventId,
-            children.map(({ id }) => id),
-          ),
-      },
+      message: t(isError ? 'family.checkIn.refused' : 'family.checkIn.done', parameters),
+      isError,
     });
   }
 
@@ -85,12 +67,8 @@ export function useSelfCheckIn(): SelfCheckIn {
     const errors = result.isSuccess
       ? collectErrors(result.output.results)
       : Object.fromEntries(participantIds.map(id => [id, result.error]));
-    const admitted = children.filter(({ id }) => !(id in errors));
     setErrorsById(earlierErrors => ({ ...earlierErrors, ...errors }));
-    haptics.playFeedback(admitted.length === children.length ? 'success' : 'error');
-    if (admitted.length > 0) {
-      showConfirmation(event.id, admitted);
-    }
+    showResult(children, errors);
   }
 
   return { checkInChildren, events, arrivedEventIds, pendingIds, errorsById };

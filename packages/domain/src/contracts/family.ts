@@ -14,7 +14,8 @@ import {
 } from '../schemas/fields';
 import { type ContractTable, declareOutput } from './contract';
 
-export type FamilyReasonCode = 'pass_not_needed' | 'guardians_have_joined' | 'desk_pass_closed';
+export type FamilyReasonCode =
+  'pass_not_needed' | 'guardians_have_joined' | 'desk_pass_closed' | 'contact_email_mismatch';
 
 const MAX_CHILDREN_PER_CONTACT = 20;
 

@@ -17,6 +17,8 @@ export interface ChildVisit {
   checkedOutAt: number | null;
   /** Null for a pickup contact. */
   releasedToName: string | null;
+  /** Null unless the user may undo the check-in. */
+  undoableUntil: number | null;
 }
 
 /** A participant whom the caller may collect today. */
