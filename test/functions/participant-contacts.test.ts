@@ -103,6 +103,13 @@ describe('saveGuardian', () => {
     await expectRefusal(saveGuardian(child, { email: volunteer.email }), 'contact_restricted');
   });
 
+  it('returns contact_restricted when a restricted invitee would be unlinked', async () => {
+    const guardian = buildGuardian(volunteer, { memberStatus: 'invited' });
+    const restrictions = [buildRestriction({ userId: volunteer.userId })];
+    const child = await createChild({ guardians: [guardian], restrictions });
+    await expectRefusal(saveGuardian(child, { id: guardian.id }), 'contact_restricted');
+  });
+
   it('returns forbidden to a guardian of the participant', async () => {
     await expectRefusal(saveGuardian(await createChild(), {}, parent), 'forbidden');
   });

@@ -64,7 +64,8 @@ describe('a new participant', () => {
   it('is saved with an existing name and birth date only after a prompt', async () => {
     await openScreen(admin, 'Tabs', { screen: 'ParticipantsTab' });
     await expectText('Mia Rivera');
-    await pressControl('Add a child');
+    await pressControl('Add children');
+    await pressControl(/^Add a child/);
     await fillIdentity('Mia', participant.birthDate);
     await pressControl('Save');
     await expectText('Already on the list?');

@@ -14,6 +14,9 @@ export const scenarios: ScenarioTable = {
     await app.launchApp(church.admin);
     await app.pressControl('Participants');
     await app.captureScreen('list');
+    await app.pressControl('Add children');
+    await app.captureScreen('list-add-menu');
+    await app.pressControl('Close');
     await app.fillField('Search', 'riv');
     await app.captureScreen('list-search');
     await app.fillField('Search', 'xyzzy');

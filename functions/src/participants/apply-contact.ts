@@ -34,8 +34,9 @@ export async function applyGuardian(
   contacts: ParticipantContacts,
   input: GuardianInput,
 ): Promise<ParticipantContacts> {
-  assertUnrestricted(context, contacts, { ...input, userId: null });
   const stored = contacts.guardians.find(({ id }) => id === input.id);
+  // The stored userId counts, so that clearing or changing the email cannot lift a restriction.
+  assertUnrestricted(context, contacts, { ...input, userId: stored?.userId ?? null });
   const email = input.email ?? (stored && hasJoined(stored) ? stored.email : null);
   const member =
     email === null

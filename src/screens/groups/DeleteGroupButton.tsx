@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../i18n/use-translation';
 import { ErrorBanner } from '../shared/ErrorBanner';
+import { useGroupCounts } from './useGroupCounts';
 
 interface DeleteGroupButtonProps {
   group: Group;
@@ -18,6 +19,7 @@ export function DeleteGroupButton({ group, onDeleted }: DeleteGroupButtonProps):
   const requestConfirmation = useConfirmation();
   const reportSuccess = useSuccessFeedback();
   const request = useAction('deleteGroup');
+  const memberCount = useGroupCounts().get(group.id)?.memberCount ?? 0;
 
   async function deleteGroup(): Promise<void> {
     let result;
@@ -47,7 +49,11 @@ export function DeleteGroupButton({ group, onDeleted }: DeleteGroupButtonProps):
     <>
       <ErrorBanner error={request.error} onRetry={deleteGroup} />
       <Button
-        label={t('groups.delete.action')}
+        label={
+          request.isRunning && memberCount > 0
+            ? t('groups.delete.progress', { count: memberCount })
+            : t('groups.delete.action')
+        }
         icon={Trash}
         variant="dangerTinted"
         isBusy={request.isRunning}

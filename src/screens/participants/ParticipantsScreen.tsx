@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Screen } from '../../components/layout/Screen';
+import { MenuSheet } from '../../components/sheets/MenuSheet';
 import { useOpenVisits } from '../../hooks/useOpenVisits';
 import { useRoster } from '../../hooks/useRoster';
 import { useSession } from '../../hooks/useSession';
@@ -20,6 +21,7 @@ export function ParticipantsScreen(): ReactElement {
   const { navigate } = useNavigation();
   const { isAdmin } = useSession();
   const rosterQuery = useRoster();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const presentCount = useOpenVisits().size;
   const participants = rosterQuery.data?.participants;
   const isEmpty = participants?.length === 0;
@@ -51,10 +53,12 @@ export function ParticipantsScreen(): ReactElement {
       layout={isEmpty ? 'scroll' : 'fixed'}
       headerRight={
         isAdmin && (
-          <>
-            <IconButton {...importAction} />
-            <IconButton {...addAction} variant="primary" />
-          </>
+          <IconButton
+            icon={Plus}
+            label={t('participants.list.addMenu')}
+            variant="primary"
+            onPress={() => setIsMenuOpen(true)}
+          />
         )
       }
     >
@@ -75,6 +79,16 @@ export function ParticipantsScreen(): ReactElement {
           )
         }
       </QueryView>
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('participants.list.addMenu')}
+          items={[
+            { ...addAction, subtitle: t('participants.list.addHint') },
+            { ...importAction, subtitle: t('participants.list.importHint') },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,8 +4,7 @@ import { normaliseText } from '@kinlatch/domain/text';
 import { type ReactElement, useMemo } from 'react';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { useCollection } from '../../../hooks/useFirestore';
-import { useSession } from '../../../hooks/useSession';
+import { useAllMembers } from '../../../hooks/useAllMembers';
 import { useTranslation } from '../../../i18n/use-translation';
 import { PersonAvatar } from '../../shared/PersonAvatar';
 import { QueryView } from '../../shared/QueryView';
@@ -17,8 +16,7 @@ interface MemberPickerSheetProps {
 
 export function MemberPickerSheet({ onSelect, onClose }: MemberPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { orgId } = useSession();
-  const query = useCollection('memberships', { where: [['orgId', '==', orgId]] });
+  const query = useAllMembers();
   const members = query.data;
   const title = t('participants.guardians.chooseMember');
   const options = useMemo(

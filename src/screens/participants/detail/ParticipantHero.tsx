@@ -16,7 +16,7 @@ import { joinDetails } from '../../../utils/join-details';
 import { PersonAvatar } from '../../shared/PersonAvatar';
 import { useParticipantBadges } from '../../shared/useParticipantBadges';
 
-const MAX_DISPLAY_NAME_LENGTH = 20;
+const MAX_DISPLAY_NAME_LENGTH = 15;
 
 interface ParticipantHeroProps {
   participant: Participant;
@@ -40,9 +40,9 @@ export function ParticipantHero({ participant, attendances }: ParticipantHeroPro
   );
 
   return (
-    <Row gap={14}>
+    <Row gap={14} isWrapping>
       <PersonAvatar name={name} photoId={participant.photoId} size={88} />
-      <Stack gap={2} isFlexible>
+      <Stack gap={2} style={styles.text}>
         <Text role="heading" variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}>
           {name}
         </Text>
@@ -62,4 +62,4 @@ export function ParticipantHero({ participant, attendances }: ParticipantHeroPro
   );
 }
 
-const styles = StyleSheet.create({ badges: { marginTop: 4 } });
+const styles = StyleSheet.create({ text: { maxWidth: '100%' }, badges: { marginTop: 4 } });
