@@ -123,6 +123,19 @@ describe('a queued override', () => {
     expect(await readAttendance(mia)).toMatchObject({ status: 'checked_in' });
   });
 
+  it('never closes a later visit into which its own queued check-in was merged', async () => {
+    const { admin, volunteer, event, overrideInput, mia } = await createPickupFixture({
+      isCheckedIn: false,
+    });
+    backend.clock.advanceBy(30 * MINUTE_MS);
+    await checkIn(volunteer, event, [mia]);
+    await checkIn(admin, event, [mia], { deviceCheckedInAt: FAKE_CLOCK_START });
+    await expectRefusal(
+      admin.call('overrideRelease', { ...overrideInput, deviceReleasedAt }),
+      'override_before_visit',
+    );
+  });
+
   it('is recorded with an alert when it names a person who was restricted meanwhile', async () => {
     const { org, syncOverride, saveRestriction, readAttendance, mia } = await createQueuedFixture();
     await saveRestriction({ name: 'Tom Okafor' });

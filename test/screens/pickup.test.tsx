@@ -26,6 +26,27 @@ async function fillOverride() {
   await fillField('Reason', OVERRIDE_REASON);
 }
 
+/** Holds back the response of each verifyPickup request until `deliverResponses` is called. */
+function holdVerifications({ network }) {
+  const responses = [];
+  let deliverResponses;
+  const delivery = new Promise(resolve => (deliverResponses = resolve));
+  const attachClient = network.attachClient.bind(network);
+  network.attachClient = client =>
+    attachClient({
+      ...client,
+      callFunction(name, data, timeoutMs) {
+        const response = client.callFunction(name, data, timeoutMs);
+        if (data.action !== 'verifyPickup') {
+          return response;
+        }
+        responses.push(delivery.then(() => response));
+        return responses.at(-1);
+      },
+    });
+  return { responses, deliverResponses };
+}
+
 const setOnline = (phone, isOnline) => act(() => phone.network.setOnline(isOnline));
 
 describe('the scanner', () => {
@@ -41,6 +62,23 @@ describe('the scanner', () => {
     await scanText(phone, qrToken);
 
     expect(phone.network.sentRequests.filter(name => name === 'verifyPickup')).toHaveLength(1);
+  });
+
+  it('discards a response that arrives after the volunteer moved on', async () => {
+    const { volunteer, readCode } = await createPickupFixture();
+    const { qrToken } = await readCode('Ana Rivera');
+    const phone = new FakePhone();
+    const { responses, deliverResponses } = holdVerifications(phone);
+    await scanText(await openScanner(volunteer, phone), qrToken);
+    await pressControl('Enter a PIN instead');
+    await waitFor(() => expect(responses).toHaveLength(1));
+
+    await act(async () => {
+      deliverResponses();
+      await responses[0];
+    });
+
+    expect(navigationRef.getCurrentRoute().name).toBe('PickupSearch');
   });
 
   it('opens check-in only for a family code of this organisation', async () => {

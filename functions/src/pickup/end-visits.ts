@@ -5,6 +5,7 @@ import {
   parseAttendanceId,
   type ReleaseMethod,
 } from '@kinlatch/domain/entities/attendance';
+import { getLatestCheckInAt } from '@kinlatch/domain/rules/check-in';
 import type { PersonIdentity } from '@kinlatch/domain/rules/collectors';
 import { isSameName } from '@kinlatch/domain/text';
 import type { ActionContext } from '../actions/context';
@@ -49,7 +50,7 @@ async function listOtherOpenAttendances(
     .map(id => getAttendanceId(id, participantId));
   await Promise.all(attendanceIds.map(id => prefetchRelease(context.store, id)));
   return (await context.store.getMany('attendances', attendanceIds)).filter(
-    ({ status, checkedInAt }) => status === 'checked_in' && (checkedInAt ?? 0) <= releasedAt,
+    other => other.status === 'checked_in' && getLatestCheckInAt(other) <= releasedAt,
   );
 }
 

@@ -6,6 +6,7 @@ import {
   getAttendanceId,
 } from '@kinlatch/domain/entities/attendance';
 import { getFullName } from '@kinlatch/domain/entities/participant';
+import { getLatestCheckInAt } from '@kinlatch/domain/rules/check-in';
 import { isRestrictedName } from '@kinlatch/domain/rules/collectors';
 import { getCheckInOpensAt } from '@kinlatch/domain/rules/event-schedule';
 import type { ActionContext } from '../actions/context';
@@ -71,8 +72,9 @@ function findConflict(
       refusal: createReleasedRefusal('already_released', [record]),
     };
   }
-  if (releasedAt < (attendance.checkedInAt ?? 0)) {
-    const message = `the release at ${releasedAt} precedes checkedInAt ${attendance.checkedInAt}`;
+  const checkedInAt = getLatestCheckInAt(attendance);
+  if (releasedAt < checkedInAt) {
+    const message = `the release at ${releasedAt} precedes the check-in at ${checkedInAt}`;
     return {
       conflictCode: 'override_before_visit',
       refusal: new RefusalError('override_before_visit', message),

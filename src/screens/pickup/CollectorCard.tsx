@@ -1,7 +1,7 @@
 import type { PickupVerification } from '@kinlatch/domain/contracts/pickup-verification';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Row, Stack } from '../../components/layout/Stack';
 import { Avatar } from '../../components/media/Avatar';
 import { Icon } from '../../components/media/Icon';
@@ -12,9 +12,10 @@ import { useTranslation } from '../../i18n/use-translation';
 import { createThemedStyles } from '../../themes/theme';
 import { RADII, SPACING } from '../../themes/tokens';
 import { joinDetails } from '../../utils/join-details';
+import { useIsShortWindow } from './useIsShortWindow';
 
-const MAX_PHOTO_SIZE = 168;
-const INITIALS_SIZE = 88;
+const PHOTO_SIZE = 168;
+const COMPACT_PHOTO_SIZE = 112;
 const FRAME_WIDTH = 4;
 
 interface CollectorCardProps {
@@ -34,12 +35,9 @@ export function CollectorCard({
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const heightShare = isCompact ? 0.14 : 0.2;
-  const photoSize = Math.min(
-    MAX_PHOTO_SIZE,
-    Math.round(useWindowDimensions().height * heightShare),
-  );
-  const size = photoId === null ? INITIALS_SIZE : photoSize;
+  const isHorizontal = useIsShortWindow();
+  const align = isHorizontal ? undefined : 'center';
+  const size = isCompact || isHorizontal || photoId === null ? COMPACT_PHOTO_SIZE : PHOTO_SIZE;
   const validityText =
     validTo &&
     (validTo === today
@@ -47,21 +45,21 @@ export function CollectorCard({
       : t('pickup.verify.allowedUntil', { date: formatDate(validTo, 'date') }));
 
   return (
-    <Stack gap={8} align="center" style={styles.card}>
+    <Stack gap={10} align="center" style={[styles.card, isHorizontal && styles.horizontal]}>
       <View style={[styles.frame, { borderRadius: size * 0.26 + FRAME_WIDTH }]}>
         <Avatar name={name} photoUri={photoUri} size={size} shape="square" />
       </View>
-      <Row gap={6}>
-        <Icon icon={ShieldCheck} color="success" />
-        <Text variant="heading" color="success" maxFontSizeMultiplier={1.5}>
-          {t('pickup.verify.authorised')}
-        </Text>
-      </Row>
-      <Stack gap={0}>
-        <Text role="heading" variant="display" align="center">
+      <Stack gap={2} align={align} isFlexible={isHorizontal}>
+        <Row gap={6} isWrapping>
+          <Icon icon={ShieldCheck} color="success" />
+          <Text variant="heading" color="success" maxFontSizeMultiplier={1.3}>
+            {t('pickup.verify.authorised')}
+          </Text>
+        </Row>
+        <Text role="heading" variant={isHorizontal ? 'title' : 'display'} align={align}>
           {name}
         </Text>
-        <Text variant="secondary" color="muted" align="center" maxFontSizeMultiplier={1.5}>
+        <Text variant="secondary" color="muted" align={align} maxFontSizeMultiplier={1.3}>
           {joinDetails(relation, validityText)}
         </Text>
       </Stack>
@@ -76,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.successTint,
   },
+  horizontal: { flexDirection: 'row', paddingHorizontal: 10, paddingVertical: 10 },
   frame: { padding: FRAME_WIDTH, backgroundColor: colors.surface },
 }));

@@ -1,5 +1,6 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ListRow } from '../../components/lists/ListRow';
 import { usePhoneLinks } from '../../hooks/usePhoneLinks';
@@ -7,6 +8,9 @@ import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
 import { CallButton } from '../shared/CallButton';
 import { PersonAvatar } from '../shared/PersonAvatar';
+
+/** On a narrower window, or with larger text, a name does not fit between an avatar and two buttons. */
+const MIN_FULL_ROW_WIDTH = 360;
 
 export interface Contact {
   id: string;
@@ -27,9 +31,11 @@ export function ContactRow({ contact, messageBody }: ContactRowProps): ReactElem
   const { name, relation, phone, photoId = null, isPrimary } = contact;
   const { t } = useTranslation();
   const { composeText } = usePhoneLinks();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = messageBody === undefined || width / fontScale >= MIN_FULL_ROW_WIDTH;
   return (
     <ListRow
-      leading={<PersonAvatar name={name} photoId={photoId} />}
+      leading={hasAvatar && <PersonAvatar name={name} photoId={photoId} />}
       title={name}
       subtitle={joinDetails(
         relation,

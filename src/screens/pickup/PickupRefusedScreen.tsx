@@ -18,6 +18,7 @@ import { createThemedStyles } from '../../themes/theme';
 import { RADII, SPACING } from '../../themes/tokens';
 import type { ScreenProps } from '../../types/navigation';
 import { RefusalActions } from './RefusalActions';
+import { useIsShortWindow } from './useIsShortWindow';
 import { useRefusalText } from './useRefusalText';
 
 const REFUSAL_ICONS: Record<VerificationReasonCode, LucideIcon> = {
@@ -33,6 +34,7 @@ export function PickupRefusedScreen({ route }: ScreenProps<'PickupRefused'>): Re
   const styles = useStyles();
   const { haptics } = useServices();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
+  const isShortWindow = useIsShortWindow();
   const { title, message } = useRefusalText(refusal);
   useAnnouncement(`${title}. ${message}`);
   useEffect(() => haptics.playFeedback('error'), [haptics]);
@@ -41,8 +43,12 @@ export function PickupRefusedScreen({ route }: ScreenProps<'PickupRefused'>): Re
     <Screen background="refusal" headerColor="white" backIcon="close" layout="fixed">
       <ScrollView bounces={false} style={styles.page} contentContainerStyle={styles.fill}>
         <Stack align="center" style={[styles.fill, styles.explanation]}>
-          <View style={styles.disc}>
-            <Icon icon={REFUSAL_ICONS[refusal.reasonCode]} color="white" size={68} />
+          <View style={!isShortWindow && styles.disc}>
+            <Icon
+              icon={REFUSAL_ICONS[refusal.reasonCode]}
+              color="white"
+              size={isShortWindow ? 56 : 68}
+            />
           </View>
           <Text
             role="heading"
@@ -50,7 +56,7 @@ export function PickupRefusedScreen({ route }: ScreenProps<'PickupRefused'>): Re
             color="white"
             align="center"
             maxFontSizeMultiplier={1.15}
-            style={styles.title}
+            style={!isShortWindow && styles.title}
           >
             {title}
           </Text>
@@ -75,10 +81,11 @@ export function PickupRefusedScreen({ route }: ScreenProps<'PickupRefused'>): Re
 const useStyles = createThemedStyles(({ colors }) => ({
   page: { marginHorizontal: -SPACING.gutter },
   fill: { flexGrow: 1 },
-  explanation: { paddingHorizontal: 28, paddingTop: SPACING.card, paddingBottom: 28 },
+  explanation: { paddingHorizontal: 28, paddingBottom: SPACING.gutter },
   disc: {
     width: 128,
     height: 128,
+    marginTop: SPACING.card,
     marginBottom: 8,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import { getFullName } from '@kinlatch/domain/entities/participant';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Signature from 'lucide-react-native/icons/signature';
 import { type ReactElement, useRef } from 'react';
-import { ActivityIndicator, Keyboard, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, Keyboard } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { useAnnouncement } from '../../components/feedback/use-announcement';
@@ -23,10 +23,8 @@ import { ErrorBanner } from '../shared/ErrorBanner';
 import { PersonAvatar } from '../shared/PersonAvatar';
 import { QueryView } from '../shared/QueryView';
 import { ConnectBanner } from './ConnectBanner';
+import { useIsShortWindow } from './useIsShortWindow';
 import { usePickupSubject } from './usePickupSubject';
-
-/** Below this window height, a smaller photo keeps the error clear of the keypad. */
-const TALL_WINDOW_HEIGHT = 700;
 
 function isWrongPin(error: RequestError): boolean {
   return error.reasonCode === 'not_authorised' && error.cause === 'wrong_pin';
@@ -38,7 +36,7 @@ export function PinEntryScreen({ navigation, route }: ScreenProps<'PinEntry'>): 
   const { colors } = useTheme();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
-  const photoSize = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 64 : 104;
+  const photoSize = useIsShortWindow() ? 64 : 104;
   const subjectQuery = usePickupSubject(parseAttendanceId(attendanceId).participantId);
   const { run: verifyPickup, isRunning, error } = useAction('verifyPickup');
   const codeInput = useRef<CodeInputRef>(null);

@@ -14,9 +14,8 @@ import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { SectionHeader } from '../../components/lists/SectionHeader';
 import { Text } from '../../components/text/Text';
-import { useCollection } from '../../hooks/useFirestore';
+import { useAllMembers } from '../../hooks/useAllMembers';
 import { useToday } from '../../hooks/useNow';
-import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import { toggleItem } from '../../utils/toggle-item';
 import { FormDateField } from '../shared/DateField';
@@ -38,11 +37,10 @@ export function RestrictionFields({
   siblings,
 }: RestrictionFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { orgId } = useSession();
   const today = useToday();
   const enteredName = useWatch({ control, name: 'name' });
   const siblingIds = useWatch({ control, name: 'siblingIds' }) ?? [];
-  const { data: members } = useCollection('memberships', { where: [['orgId', '==', orgId]] });
+  const { data: members } = useAllMembers();
   const memberOptions = useMemo(
     () =>
       sortByKey(members ?? [], ({ displayName }) => displayName).map(member => ({
