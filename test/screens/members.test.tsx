@@ -46,6 +46,17 @@ describe('Members', () => {
     await expectText('Access is suspended');
   });
 
+  it('shows that an invitation is gone once it is withdrawn', async () => {
+    const { userId } = await createMember(org, 'volunteer', { status: 'invited' });
+    await launchApp(org.admin);
+    await openRoute('MemberDetail', { userId });
+    await expectText('Waiting for them to accept');
+
+    await org.admin.call('withdrawInvitation', { userId });
+
+    await expectText('This is no longer here');
+  });
+
   it('explains why the last administrator keeps their role', async () => {
     await launchApp(org.admin);
     await openRoute('MemberDetail', { userId: org.admin.userId });

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@kinlatch/domain/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import { sendDutyReminders } from '../../functions/src/volunteers/send-duty-reminders';
+import { navigationRef } from '../../src/navigation/navigation-ref';
 import {
   expectText,
   fillField,
@@ -140,6 +141,17 @@ describe('My duties', () => {
     await pickDate('First day', '2027-01-17');
 
     await expectText(/^1 duty falls on these dates/);
+  });
+
+  it("opens the station for the duty's event", async () => {
+    const { volunteer, event } = await createDutyFixture();
+    backend.clock.setTime(event.startsAt);
+    await openMyDuties(volunteer);
+
+    await pressControl('Go to check-in');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'StationTab' });
+    await expectText(/^Sunday School · /);
   });
 
   it('marks a past duty done', async () => {

@@ -98,7 +98,7 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('mine-open');
     await app.pressControl('Away');
     await app.captureScreen('mine-away');
-    await app.pressControl('Upcoming');
+    await app.pressControl('Coming');
     await app.setOnline(false);
     await app.captureScreen('mine-offline');
     await app.setOnline(true);

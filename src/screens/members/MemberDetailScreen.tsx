@@ -1,14 +1,14 @@
-import { getMembershipId, isStaffRole } from '@kinlatch/domain/entities/membership';
+import { isStaffRole } from '@kinlatch/domain/entities/membership';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { IconTile } from '../../components/media/IconTile';
-import { useDocument } from '../../hooks/useFirestore';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
+import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryScreen } from '../shared/QueryScreen';
 import { LinkedChildren } from './LinkedChildren';
 import { MemberContactRows } from './MemberContactRows';
@@ -17,6 +17,7 @@ import { MemberRoleRow } from './MemberRoleRow';
 import { MemberStatusBanner } from './MemberStatusBanner';
 import { PendingInvitationButtons } from './PendingInvitationButtons';
 import { SuspensionButton } from './SuspensionButton';
+import { useMember } from './useMember';
 
 export function MemberDetailScreen({
   navigation,
@@ -25,7 +26,7 @@ export function MemberDetailScreen({
   const { userId } = route.params;
   const { t } = useTranslation();
   const session = useSession();
-  const query = useDocument('memberships', getMembershipId(session.orgId, userId));
+  const query = useMember(userId);
 
   return (
     <QueryScreen title={t('members.detail.title')} query={query}>
@@ -39,6 +40,7 @@ export function MemberDetailScreen({
             )
           }
         >
+          <OfflineBanner />
           <MemberHeading membership={membership} />
           <MemberStatusBanner membership={membership} />
           <MemberContactRows membership={membership} />

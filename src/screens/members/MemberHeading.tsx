@@ -8,6 +8,9 @@ import { useTranslation } from '../../i18n/use-translation';
 import { getMemberBadge } from './member-badge';
 import { MemberAvatar } from './MemberAvatar';
 
+/** A longer name uses smaller type, so that its words fit beside the avatar. */
+const MAX_TITLE_LENGTH = 20;
+
 export function MemberHeading({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
@@ -19,7 +22,11 @@ export function MemberHeading({ membership }: { membership: Membership }): React
       <MemberAvatar membership={membership} size={88} />
       <Stack gap={6} isFlexible>
         <Stack gap={0}>
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            maxFontSizeMultiplier={1.3}
+          >
             {displayName}
           </Text>
           <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>

@@ -30,7 +30,7 @@ const MAX_UNFILLED_EVENTS = 2;
 export function DutyReminders(): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatInstant } = useFormatters();
+  const { formatInstant, formatTime } = useFormatters();
   const { userId, isAdmin, organisation } = useSession();
   const now = useNow();
   const today = useToday();
@@ -44,7 +44,10 @@ export function DutyReminders(): ReactElement | null {
 
   function describeEvent({ eventName, eventStartsAt }: DutyEventFields): string {
     const isToday = getCalendarDate(eventStartsAt, organisation.timezone) === today;
-    return joinDetails(eventName, formatInstant(eventStartsAt, isToday ? 'time' : 'shortDate'));
+    return joinDetails(
+      eventName,
+      isToday ? formatTime(eventStartsAt) : formatInstant(eventStartsAt, 'shortDate'),
+    );
   }
 
   if (!query.data && !isOnline) {

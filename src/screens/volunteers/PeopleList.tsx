@@ -35,13 +35,14 @@ export function PeopleList(): ReactElement {
           <VirtualList
             items={members}
             renderItem={member => {
+              const routeName = member.status === 'invited' ? 'MemberDetail' : 'VolunteerDetail';
               const teamNames = listMemberTeams(teams, member.userId).map(({ name }) => name);
               return (
                 <MemberRow
                   membership={member}
                   subtitle={teamNames.join(', ') || t('volunteers.person.noTeam')}
                   badge={getCheckBadge(member.userId)}
-                  onPress={() => navigate('VolunteerDetail', { userId: member.userId })}
+                  onPress={() => navigate(routeName, { userId: member.userId })}
                 />
               );
             }}

@@ -46,7 +46,7 @@ export function TeamCard({ team, findStaff, onPress }: TeamCardProps): ReactElem
           </Stack>
           <Icon icon={ChevronRight} color="muted" size={20} />
         </Row>
-        {members.length > 0 && <MemberAvatarStack memberships={members} maxCount={6} size={44} />}
+        {members.length > 0 && <MemberAvatarStack memberships={members} maxCount={6} size={40} />}
       </Card>
     </Touchable>
   );

@@ -1,15 +1,13 @@
-import { getMembershipId } from '@kinlatch/domain/entities/membership';
 import { type ReactElement, useState } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
-import { useDocument } from '../../hooks/useFirestore';
-import { useSession } from '../../hooks/useSession';
 import { useUpcomingDuties } from '../../hooks/useUpcomingDuties';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
 import { MemberHeading } from '../members/MemberHeading';
+import { useMember } from '../members/useMember';
 import { CallButton } from '../shared/CallButton';
 import { QueryScreen } from '../shared/QueryScreen';
 import { QueryView } from '../shared/QueryView';
@@ -23,7 +21,7 @@ export function VolunteerDetailScreen({ route }: ScreenProps<'VolunteerDetail'>)
   const { userId } = route.params;
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('profile');
-  const query = useDocument('memberships', getMembershipId(useSession().orgId, userId));
+  const query = useMember(userId);
   const upcomingQuery = useUpcomingDuties(userId);
 
   return (
