@@ -11,7 +11,7 @@ import { ChipRow } from '../../components/inputs/Chip';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
-import { useCollection } from '../../hooks/useFirestore';
+import { useAllMembers } from '../../hooks/useAllMembers';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
@@ -25,11 +25,11 @@ import { useMemberSearch } from './useMemberSearch';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {
   const { t } = useTranslation();
-  const { orgId, userId } = useSession();
+  const { userId } = useSession();
   const [searchText, setSearchText] = useState('');
   const [role, setRole] = useState<Role | null>(null);
   const [status, setStatus] = useState<MembershipStatus | null>(null);
-  const query = useCollection('memberships', { where: [['orgId', '==', orgId]] });
+  const query = useAllMembers();
   const searchMatches = useMemberSearch(query.data, searchText);
   const members = useMemo(
     () =>
