@@ -29,13 +29,21 @@ export const scenarios: ScenarioTable = {
     }
     await app.launchApp(admin);
     await app.openRoute('AuditLog');
-    await app.captureScreen('log');
+    await app.waitForText('by override');
+    // The skeleton of the next page stays below the fold.
+    await app.captureScreen('log', { isBusy: true });
     await app.pressControl(/edited the profile of Mia/);
     await app.captureScreen('entry-profile');
     await app.openRoute('AuditLog');
     await app.pressControl(/by override/);
     await app.captureScreen('entry-override');
     await app.openRoute('AuditLog');
+    await app.page.waitForFunction(() => {
+      const nextPageSkeleton = document.querySelector('[aria-busy="true"]');
+      nextPageSkeleton?.scrollIntoView();
+      return nextPageSkeleton === null;
+    });
+    await app.captureScreen('log-last-page');
     await app.pressControl(/^Person, /);
     await app.captureScreen('filter-person');
     await app.pressControl('Kinlatch (automatic)');

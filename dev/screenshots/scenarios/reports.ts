@@ -100,6 +100,8 @@ export const scenarios: ScenarioTable = {
       await app.pressControl('Last 12 months');
       await app.captureScreen(`chart-${sessionCount}`);
     }
+    await app.page.getByRole('img', { name: /^All 500 sessions/ }).click({ delay: 200 });
+    await app.captureScreen('chart-500-moved');
   },
 
   async showStates(app, { daycare }) {

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
-import { Stack } from '../../components/layout/Stack';
+import { Row, Stack } from '../../components/layout/Stack';
 import { Icon } from '../../components/media/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -23,25 +23,23 @@ export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
     <Touchable
       label={`${getSentenceParts(t, entry).join('')}, ${details}`}
       onPress={() => navigate('AuditEntry', { entry })}
-      style={styles.row}
     >
-      <AuditIcon entry={entry} size={40} />
-      <Stack gap={2} isFlexible>
-        <AuditSentence entry={entry} />
-        <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
-          {details}
-        </Text>
-      </Stack>
-      <Icon icon={ChevronRight} color="muted" size={20} />
+      <Row style={styles.row}>
+        <AuditIcon entry={entry} size={40} />
+        <Stack gap={2} isFlexible>
+          <AuditSentence entry={entry} variant="secondary" />
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+            {details}
+          </Text>
+        </Stack>
+        <Icon icon={ChevronRight} color="muted" size={20} />
+      </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.gap,
   },

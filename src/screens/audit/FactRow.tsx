@@ -11,6 +11,7 @@ export function FactRow({ label, value }: { label: string; value: string }): Rea
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
+      gap={4}
       justify="space-between"
       isWrapping
       style={styles.row}
@@ -26,6 +27,6 @@ export function FactRow({ label, value }: { label: string; value: string }): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.card, paddingVertical: 13, rowGap: 2 },
+  row: { paddingHorizontal: SPACING.card, paddingVertical: 13 },
   text: { maxWidth: '100%' },
 });

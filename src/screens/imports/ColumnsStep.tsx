@@ -31,12 +31,15 @@ export function ColumnsStep({
   onConfirm,
   onChangeFile,
 }: ColumnsStepProps): ReactElement {
-  const { columns, ambiguousDate, rowCount } = preview;
+  const { columns, rowCount } = preview;
   const { t, language } = useTranslation();
   const previewImport = useAction('previewImport');
   const [fields, setFields] = useState(() => columns.map(({ field }) => field));
   const [chosenOrder, setChosenOrder] = useState<DateOrder | null>(null);
-  const dateOrder = chosenOrder ?? preview.dateOrder;
+  // What the preview says about dates holds only for the column that it read them from.
+  const hasSameDateColumn = columns[fields.indexOf('birthDate')]?.field === 'birthDate';
+  const ambiguousDate = hasSameDateColumn ? preview.ambiguousDate : null;
+  const dateOrder = hasSameDateColumn ? (chosenOrder ?? preview.dateOrder) : null;
 
   function getBlockerText(): string | undefined {
     const missingLabels = listMissingFields(fields).map(field => t(`imports.fields.${field}`));
@@ -61,6 +64,7 @@ export function ColumnsStep({
       language,
     });
     if (result.isSuccess) {
+      setChosenOrder(null);
       onConfirm(result.output);
     }
   }

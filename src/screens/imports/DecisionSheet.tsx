@@ -59,7 +59,7 @@ export function DecisionSheet({ row, value, onDecide, onClose }: DecisionSheetPr
             key={index}
             leading={<Avatar name={adult.name} photoUri={null} />}
             title={adult.name}
-            subtitle={joinDetails(formatPhone(adult.phone), adult.email)}
+            subtitle={[formatPhone(adult.phone), adult.email].filter(Boolean).join('\n')}
             badge={{
               tone: 'info',
               label: t(

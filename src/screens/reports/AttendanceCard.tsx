@@ -2,9 +2,9 @@ import type { Report } from '@kinlatch/domain/entities/reports';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { TextLink } from '../../components/buttons/TextLink';
 import { Badge, type BadgeProps } from '../../components/feedback/Badge';
-import { StatRow } from '../../components/feedback/StatRow';
 import { Row, Stack } from '../../components/layout/Stack';
 import { Card } from '../../components/lists/Card';
 import { Text } from '../../components/text/Text';
@@ -30,21 +30,33 @@ export function AttendanceCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const { formatAverage } = useReportFormatters();
   const [isListOpen, setIsListOpen] = useState(false);
+  const averageText = formatAverage(averageAttendance);
   return (
     <Card>
-      <Row gap={8} justify="space-between" isWrapping>
-        <StatRow
-          stats={[{ label: t('reports.average'), value: formatAverage(averageAttendance) }]}
-        />
-        {changePercent !== null && (
-          <Stack gap={4} align="flex-end" accessible>
-            <Badge {...getChangeBadge(t, changePercent)} />
-            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+      <Stack gap={0}>
+        <Row gap={8} justify="space-between" isWrapping>
+          <Text variant="display" aria-label={`${t('reports.average')}: ${averageText}`}>
+            {averageText}
+          </Text>
+          {changePercent !== null && <Badge {...getChangeBadge(t, changePercent)} />}
+        </Row>
+        <Row align="flex-start" justify="space-between">
+          <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5} style={styles.label}>
+            {t('reports.average')}
+          </Text>
+          {changePercent !== null && (
+            <Text
+              variant="caption"
+              color="muted"
+              align="right"
+              maxFontSizeMultiplier={1.2}
+              style={styles.comparison}
+            >
               {t('reports.change.caption')}
             </Text>
-          </Stack>
-        )}
-      </Row>
+          )}
+        </Row>
+      </Stack>
       <SessionChart key={sessions.length} sessions={sessions} maxBarHeight={MAX_BAR_HEIGHT} />
       <Row gap={8} justify="space-between" isWrapping>
         <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
@@ -56,3 +68,8 @@ export function AttendanceCard({ report }: { report: Report }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+  comparison: { flex: 1, minWidth: '38%' },
+});

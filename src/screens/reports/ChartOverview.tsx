@@ -49,7 +49,6 @@ export function ChartOverview({
         <Path
           d={`M0 ${HEIGHT - PADDING}${steps.join('')}V${HEIGHT - PADDING}Z`}
           fill={colors.primarySoft}
-          opacity={0.6}
         />
         <Rect
           x={Math.min(firstVisibleIndex * stepWidth, width - windowWidth) + 1}

@@ -16,6 +16,7 @@ const HEADER_SEARCH_CHARACTERS = 32_000;
 const MAX_ROWS_WITH_BLANKS = 70_000;
 
 const CSV_OPTIONS = {
+  max_record_size: 100_000,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   skip_empty_lines: true,
