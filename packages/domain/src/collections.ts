@@ -45,17 +45,42 @@ export interface Collections
 
 export type CollectionName = keyof Collections;
 
-const TOP_LEVEL_COLLECTIONS: readonly CollectionName[] = [
-  'organisations',
-  'users',
-  'memberships',
-  'signInCodes',
-  'rateLimits',
-  'requestReceipts',
-];
+const COLLECTION_PARENTS: Record<CollectionName, 'root' | 'organisation'> = {
+  organisations: 'root',
+  users: 'root',
+  memberships: 'root',
+  signInCodes: 'root',
+  rateLimits: 'root',
+  requestReceipts: 'root',
+  participants: 'organisation',
+  participantContacts: 'organisation',
+  medicalNotes: 'organisation',
+  photos: 'organisation',
+  groups: 'organisation',
+  events: 'organisation',
+  attendances: 'organisation',
+  presences: 'organisation',
+  pickupCodes: 'organisation',
+  overrideRequests: 'organisation',
+  pendingOverrides: 'organisation',
+  restrictionExpiries: 'organisation',
+  teams: 'organisation',
+  duties: 'organisation',
+  availabilities: 'organisation',
+  backgroundChecks: 'organisation',
+  alerts: 'organisation',
+  notifications: 'organisation',
+  announcementBatches: 'organisation',
+  devices: 'organisation',
+  auditEntries: 'organisation',
+  eventSummaries: 'organisation',
+  jobCheckpoints: 'organisation',
+};
+
+export const COLLECTION_NAMES = Object.keys(COLLECTION_PARENTS) as CollectionName[];
 
 export function getCollectionPath(orgId: string | null, name: CollectionName): string {
-  if (TOP_LEVEL_COLLECTIONS.includes(name)) {
+  if (COLLECTION_PARENTS[name] === 'root') {
     return name;
   }
   if (orgId === null) {
