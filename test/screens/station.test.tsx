@@ -89,6 +89,18 @@ describe('the station', () => {
     await expectText('No matches');
   });
 
+  it('remembers the group filter after a restart', async () => {
+    const { org, volunteer } = await createFamilyFixture();
+    await createParticipant(org, { firstName: 'Noah', groupIds: [(await createGroup(org)).id] });
+    const phone = await openStation(volunteer);
+    await pressControl('Explorers');
+
+    await openStation(volunteer, { phone });
+
+    await expectText('Noah Rivera');
+    expect(screen.queryByText('Mia Rivera')).toBeNull();
+  });
+
   it('warns of a full group without blocking', async () => {
     const { org, volunteer, event } = await createFamilyFixture();
     const groupIds = [(await createGroup(org, { capacity: 1 })).id];

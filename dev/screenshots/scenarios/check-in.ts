@@ -42,6 +42,8 @@ export const scenarios: ScenarioTable = {
     await app.pressControl(/^Ivy Rivers, /);
     await app.captureScreen('child');
     await app.pressControl('Undo check-in');
+    await app.fillField('Search', 'wilh');
+    await app.captureScreen('station-long-name');
     await app.fillField('Search', 'zzz');
     await app.captureScreen('station-no-results');
   },
@@ -80,6 +82,9 @@ export const scenarios: ScenarioTable = {
     await Promise.all([createEvent(org), createEvent(org, { name: 'Junior Choir' })]);
     await app.waitForText('Which event');
     await app.captureScreen('station-choose-event');
+    await app.pressControl(/^Junior Choir, /);
+    await app.pressControl(/change event$/);
+    await app.captureScreen('station-change-event');
   },
 
   async refusals(app) {
@@ -129,6 +134,11 @@ export const scenarios: ScenarioTable = {
     await app.setOnline(false);
     await app.pressControl('Unaccounted for');
     await app.captureScreen('roll-call-missing');
+    await app.pressControl('Nursery');
+    while ((await app.root.getByRole('checkbox').count()) > 0) {
+      await app.root.getByRole('checkbox').first().click();
+    }
+    await app.captureScreen('roll-call-complete');
   },
 
   async firstVisit(app, { church }) {
@@ -149,6 +159,12 @@ export const scenarios: ScenarioTable = {
     await app.pressControl('Add and check in');
     await app.waitForText('Check this family');
     await app.captureScreen('first-visit-match');
+    await app.pressControl('Back to the form');
+    await app.setFault('registerFamily', 'fail');
+    await app.pressControl('Add and check in');
+    await app.pressControl('Also the emergency contact');
+    await app.scrollToText('Emergency contact’s phone');
+    await app.captureScreen('first-visit-error');
   },
 
   async syncConflict(app, { church }) {
@@ -181,5 +197,30 @@ export const scenarios: ScenarioTable = {
     await app.pressControl(/^Retry as of/);
     await app.waitForText('This is resolved');
     await app.captureScreen('sync-conflict-resolved');
+  },
+
+  async overrideConflict(app, { church }) {
+    const eventId = church.openEvent.id;
+    const participantId = church.leo.id;
+    const override = {
+      eventId,
+      participantId,
+      reason: 'Her phone has no battery',
+      deviceReleasedAt: app.backend.clock.now(),
+    };
+    await church.volunteer.call('checkInParticipants', {
+      eventId,
+      participantIds: [participantId],
+    });
+    await church.admin.call('overrideRelease', { ...override, collectorName: 'Ana Rivera' });
+    // The second override is refused, which raises the alert.
+    await Promise.allSettled([
+      church.admin.call('overrideRelease', { ...override, collectorName: 'Rosa Rivera' }),
+    ]);
+    await app.launchApp(church.admin);
+    await app.openRoute('SyncConflict', {
+      alertId: getAlertId('sync_conflict', getAttendanceId(eventId, participantId)),
+    });
+    await app.captureScreen('sync-conflict-override');
   },
 };

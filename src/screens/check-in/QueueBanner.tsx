@@ -4,6 +4,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '../../components/feedback/Banner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -16,6 +18,8 @@ import { useQueueText } from './useQueueText';
 /** Online, an item is mentioned only after this long, so that an ordinary check-in shows no banner. */
 const SLOW_SEND_MS = 5 * SECOND_MS;
 const MAX_NAMED_REFUSALS = 3;
+/** On a shorter screen, in points at the default text size, the keyboard would hide the results under the banner. */
+const MIN_HEIGHT_WITH_KEYBOARD = 760;
 
 function describePendingItems(t: Translate, items: readonly QueueItem[]): string {
   const count = items.flatMap(listParticipantIds).length;
@@ -35,6 +39,9 @@ export function QueueBanner(): ReactElement {
   const now = useNow(SLOW_SEND_MS);
   const { items } = useOfflineQueue();
   const { describeRefusal } = useQueueText();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const hasSpace = !isKeyboardVisible || height / fontScale >= MIN_HEIGHT_WITH_KEYBOARD;
   const openQueue = (): void => navigation.navigate('Queue');
 
   const pendingItems = items.filter(({ status }) => status === 'pending');
@@ -56,7 +63,7 @@ export function QueueBanner(): ReactElement {
       ) : (
         refusedItems.map(item => <RefusedItemBanner key={item.id} item={item} />)
       )}
-      {(!isOnline || isSlow) && (
+      {(!isOnline || isSlow) && hasSpace && (
         <Banner
           tone="info"
           icon={isOnline ? CloudUpload : WifiOff}

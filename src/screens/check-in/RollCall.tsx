@@ -101,6 +101,7 @@ export function RollCall({ room, initialGroupId }: RollCallProps): ReactElement 
     >
       {present.length > 0 && (
         <RollCallSummary
+          groupName={room.groups.find(({ id }) => id === groupId)?.name}
           presentCount={present.length}
           missingCount={missing.length}
           startedAt={startedAt}

@@ -12,6 +12,8 @@ import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
 
 interface RollCallSummaryProps {
+  /** Set while the counts cover one group only. */
+  groupName: string | undefined;
   presentCount: number;
   missingCount: number;
   /** Undefined until the first participant is marked. */
@@ -19,6 +21,7 @@ interface RollCallSummaryProps {
 }
 
 export function RollCallSummary({
+  groupName,
   presentCount,
   missingCount,
   startedAt,
@@ -29,8 +32,11 @@ export function RollCallSummary({
   const isComplete = missingCount === 0;
   const tone = isComplete ? 'success' : 'warning';
   const title = isComplete
-    ? t('checkIn.rollCall.complete')
-    : t('checkIn.rollCall.missing', { count: missingCount });
+    ? t(`checkIn.rollCall.${groupName ? 'groupComplete' : 'complete'}`, { groupName })
+    : t(`checkIn.rollCall.${groupName ? 'groupMissing' : 'missing'}`, {
+        groupName,
+        count: missingCount,
+      });
   const progress = t('checkIn.rollCall.progress', { accountedCount, count: presentCount });
   useAnnouncement(title);
   return (

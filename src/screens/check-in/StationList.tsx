@@ -5,7 +5,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { SearchField } from '../../components/inputs/SearchField';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { useGroupNameFormatter } from '../../hooks/useGroups';
@@ -17,6 +16,7 @@ import { ChildSheet } from './ChildSheet';
 import { DeskPassBanner } from './DeskPassBanner';
 import { FamilyCard } from './FamilyCard';
 import { GroupChips } from './GroupChips';
+import { StationSearchField } from './StationSearchField';
 import { useEventRoster } from './useEventRoster';
 import { useFamilies } from './useFamilies';
 import { useIsCheckInOpen } from './useIsCheckInOpen';
@@ -73,11 +73,7 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
 
   return (
     <>
-      <SearchField
-        placeholder={t('checkIn.station.searchPlaceholder')}
-        value={flow.query}
-        onChangeText={flow.changeQuery}
-      />
+      <StationSearchField query={flow.query} onChange={flow.changeQuery} />
       {eventRoster.groups.length > 0 && (
         <GroupChips
           allLabel={t('checkIn.station.allGroups', { count: expectedCount })}

@@ -22,6 +22,7 @@ import { QueryScreen } from '../shared/QueryScreen';
 import { ContactList } from './ContactList';
 import { SyncConflictActions } from './SyncConflictActions';
 import { SyncConflictCause } from './SyncConflictCause';
+import { VisitBanner } from './VisitBanner';
 
 export function SyncConflictScreen({
   route,
@@ -72,6 +73,9 @@ export function SyncConflictScreen({
           </Text>
         </Stack>
         <SyncConflictCause alert={alert} />
+        {subject === 'override' && (
+          <VisitBanner attendance={roster?.attendancesById[alert.subjectId]} />
+        )}
         <ListGroup>
           {isCheckInConflict(alert) && (
             <ListRow
