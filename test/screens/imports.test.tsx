@@ -19,6 +19,11 @@ async function chooseFile(content) {
 }
 
 describe('roster import', () => {
+  it('says to save a Windows-1252 file as CSV UTF-8', async () => {
+    await chooseFile(Buffer.from('Name,DOB\nZoë Peña,2020-09-23', 'latin1'));
+    await expectText(/save as CSV UTF-8/);
+  });
+
   it('asks for the date order of a column that was matched by hand', async () => {
     await chooseFile('Name,Geburtstag\nTheo Hart,03/07/2018');
     await pressControl(/^Geburtstag/);
@@ -61,10 +66,5 @@ describe('roster import', () => {
 
     await expectText('Your roster is in');
     expect(await listDocuments(org, 'participants')).toHaveLength(3);
-  });
-
-  it('says to save a Windows-1252 file as CSV UTF-8', async () => {
-    await chooseFile(Buffer.from('Name,DOB\nZoë Peña,2020-09-23', 'latin1'));
-    await expectText(/save as CSV UTF-8/);
   });
 });
