@@ -24,7 +24,7 @@ export async function startCallableServer(
   { port = 0, extraCallables }: CallableServerOptions = {},
 ): Promise<CallableServer> {
   const { requestCode, verifyCode, executeAction } = createFunctions(() => dependencies);
-  const runningHandlers = new Set<unknown>();
+  const pendingResponses = new Set<Promise<unknown>>();
   const application = express().use(express.json({ limit: '32mb' }));
   for (const [name, callable] of Object.entries({
     requestCode,
@@ -32,11 +32,10 @@ export async function startCallableServer(
     executeAction,
     ...extraCallables,
   })) {
-    application.all(`/${name}`, async (request, response) => {
-      const handler = callable(request as Request, response);
-      runningHandlers.add(handler);
-      await handler;
-      runningHandlers.delete(handler);
+    application.all(`/${name}`, (request, response) => {
+      const closed = once(response, 'close').finally(() => pendingResponses.delete(closed));
+      pendingResponses.add(closed);
+      return callable(request as Request, response);
     });
   }
   const server = application.listen(port, DEV_HOST);
@@ -44,9 +43,9 @@ export async function startCallableServer(
   return {
     url: `http://${DEV_HOST}:${(server.address() as AddressInfo).port}`,
     async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-      await Promise.all(runningHandlers);
+      server.close();
+      await Promise.all(pendingResponses);
+      server.closeAllConnections();
     },
   };
 }

@@ -18,12 +18,14 @@ beforeAll(async () => {
   setLogLevel('silent');
   // Listeners and responses from the real backend update React outside any act() scope.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  [server] = await Promise.all([startCallableServer(backend), loadSecurityRules(backend)]);
+  await loadSecurityRules(backend);
 });
 
-afterEach(closeApp);
+beforeEach(async () => {
+  server = await startCallableServer(backend);
+});
 
-afterAll(() => server.close());
+afterEach(() => closeApp().finally(() => server.close()));
 
 /** Closes the running app, and fails the test if it reported a crash. */
 export async function closeApp() {
