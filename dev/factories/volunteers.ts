@@ -18,7 +18,7 @@ export async function createTeam(
 /** Saves a duty through the real action and returns its id. */
 export async function createDuty(
   org: TestOrganisation,
-  event: OrgEvent,
+  event: Pick<OrgEvent, 'id'>,
   fields: Partial<ActionInput<'saveDuty'>> = {},
 ): Promise<string> {
   const input = { id: randomUUID(), eventId: event.id, title: 'Helper', ...fields };
