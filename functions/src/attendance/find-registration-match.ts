@@ -8,23 +8,25 @@ import type { OrgContext } from '../actions/context';
 
 type Registration = ParsedInput<'registerFamily'>;
 
-/**
- * Names and phones sit inside arrays, which Firestore cannot filter on, so this reads every contacts
- * document. A known guardian is a match because the same name and phone would share their pickup code.
- */
+/** A known guardian is a match because the same name and phone would share their pickup code. */
 async function findContactMatch(
   { store, today }: OrgContext,
   { guardian, emergencyContact }: Registration,
 ): Promise<RegistrationMatch | undefined> {
-  const contactsList = await store.queryWithoutLock('participantContacts');
+  const [contactsWithRestrictions, contactsWithPhone] = await Promise.all([
+    store.queryWithoutLock('participantContacts', { where: [['hasRestrictions', '==', true]] }),
+    store.queryWithoutLock('participantContacts', {
+      where: [['guardianPhones', 'array-contains', guardian.phone]],
+    }),
+  ]);
   const adults = [guardian, emergencyContact].filter(isPresent);
-  const restricted = contactsList.find(contacts =>
+  const restricted = contactsWithRestrictions.find(contacts =>
     adults.some(adult => isRestricted(contacts, { ...adult, userId: null }, today)),
   );
   if (restricted) {
     return { kind: 'restriction', participantId: restricted.id };
   }
-  const known = contactsList.find(({ guardians }) =>
+  const known = contactsWithPhone.find(({ guardians }) =>
     guardians.some(
       ({ name, phone }) => phone === guardian.phone && isSameName(name, guardian.name),
     ),

@@ -32,7 +32,7 @@ function assertContactLimits({
 
 /**
  * The one way to write a participant's contacts. It updates what derives from
- * them: `linkedUserIds`, the participant's `guardianUserIds`, and the pickup
+ * them: their query fields, the participant's `guardianUserIds`, and the pickup
  * codes of a participant who is checked in. The caller sets the participant
  * first and records the audit entry. Await each call before the next, since
  * siblings share codes.
@@ -52,6 +52,8 @@ export async function saveContacts(
   store.set('participantContacts', {
     ...contacts,
     linkedUserIds: listUserIds(listCollectors(contacts)),
+    guardianPhones: contacts.guardians.map(({ phone }) => phone),
+    hasRestrictions: contacts.restrictions.length > 0,
   });
 
   const guardianUserIds = listUserIds(listUnrestrictedGuardians(contacts, today));

@@ -52,6 +52,9 @@ export interface ParticipantContacts extends RosterEntity {
   restrictions: PickupRestriction[];
   /** The `userId` of every guardian and pickup contact, for `array-contains` queries. */
   linkedUserIds: string[];
+  /** Derived like `linkedUserIds`, because Firestore cannot filter on a field inside an array. */
+  guardianPhones: string[];
+  hasRestrictions: boolean;
 }
 
 export function buildEmptyContacts(orgId: string, participantId: string): ParticipantContacts {
@@ -63,6 +66,8 @@ export function buildEmptyContacts(orgId: string, participantId: string): Partic
     pickupContacts: [],
     restrictions: [],
     linkedUserIds: [],
+    guardianPhones: [],
+    hasRestrictions: false,
     deletedAt: null,
   };
 }
