@@ -51,6 +51,15 @@ describe('sendArrivalReminders', () => {
     expect(await listReminders(org)).toMatchObject([{ sentAt: event.startsAt }]);
   });
 
+  it('drops a waiting reminder when the child is checked in before startsAt', async () => {
+    const { org, event, mia } = await createArrivalFixture({ usesGeofence: true });
+    await runJob();
+    await checkIn(org.admin, event, [mia]);
+    backend.clock.setTime(event.startsAt);
+    await runJob();
+    expect(await listReminders(org)).toEqual([]);
+  });
+
   it('does not wait when the event has no coordinates', async () => {
     const { org } = await createArrivalFixture({ usesGeofence: true }, { lat: null, lng: null });
     await runJob();
@@ -85,10 +94,12 @@ describe('sendArrivalReminders', () => {
     expect(await listReminders(org)).toEqual([]);
   });
 
-  it('queries no roster on a repeated run', async () => {
-    await createArrivalFixture();
+  it('queries no roster after the first run', async () => {
+    const { event } = await createArrivalFixture();
     await runJob();
     const querySpy = jest.spyOn(DocumentStore.prototype, 'query');
+    await runJob();
+    backend.clock.setTime(event.startsAt);
     await runJob();
     expect(querySpy).not.toHaveBeenCalled();
     querySpy.mockRestore();

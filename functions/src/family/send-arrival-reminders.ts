@@ -1,7 +1,9 @@
+import { getAttendanceId } from '@kinlatch/domain/entities/attendance';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { getMembershipId } from '@kinlatch/domain/entities/membership';
 import type { Organisation } from '@kinlatch/domain/entities/organisation';
-import { groupByKey, splitIntoChunks } from '@kinlatch/domain/lists';
+import type { Participant } from '@kinlatch/domain/entities/participant';
+import { groupByKey, removeDuplicates, splitIntoChunks } from '@kinlatch/domain/lists';
 import { getArrivalReminderAt, listAwaitedParticipants } from '@kinlatch/domain/rules/arrival';
 import { isCheckInOpen } from '@kinlatch/domain/rules/event-schedule';
 import { DAY_MS } from '@kinlatch/domain/time';
@@ -20,8 +22,22 @@ interface OpenEvent {
   store: DocumentStore;
 }
 
-async function listCandidates({ event, store }: OpenEvent): Promise<ArrivalReminder[]> {
+function getCheckpointId({ id, startsAt }: OrgEvent, phase: 'opening' | 'start'): string {
+  return `arrival_${id}_${startsAt}_${phase}`;
+}
+
+async function loadAwaitedParticipants({ event, store }: OpenEvent): Promise<Participant[]> {
   const { groupIds } = event;
+  const opening = await store.get('jobCheckpoints', getCheckpointId(event, 'opening'));
+  if (opening) {
+    const participantIds = opening.deferredParticipantIds;
+    const attendanceIds = participantIds.map(id => getAttendanceId(event.id, id));
+    return listAwaitedParticipants(
+      await store.getMany('participants', participantIds),
+      await store.getMany('attendances', attendanceIds),
+      event,
+    );
+  }
   const [participants, attendances] = await Promise.all([
     store.query('participants', {
       where: [
@@ -32,7 +48,11 @@ async function listCandidates({ event, store }: OpenEvent): Promise<ArrivalRemin
     }),
     store.query('attendances', { where: [['eventId', '==', event.id]] }),
   ]);
-  const links = listAwaitedParticipants(participants, attendances, event).flatMap(participant =>
+  return listAwaitedParticipants(participants, attendances, event);
+}
+
+function groupByGuardian(participants: readonly Participant[]): ArrivalReminder[] {
+  const links = participants.flatMap(participant =>
     participant.guardianUserIds.map(userId => ({ userId, participant })),
   );
   return [...groupByKey(links, link => link.userId)].map(([userId, ownLinks]) => ({
@@ -41,45 +61,48 @@ async function listCandidates({ event, store }: OpenEvent): Promise<ArrivalRemin
   }));
 }
 
-async function isReminderDue(
+async function getReminderStatus(
   { event, organisation, store }: OpenEvent,
   userId: string,
   now: number,
-): Promise<boolean> {
+): Promise<'due' | 'deferred' | 'disabled'> {
   const [user, membership] = await Promise.all([
     store.get('users', userId),
     store.get('memberships', getMembershipId(organisation.id, userId)),
   ]);
   if (membership?.status !== 'active' || !user?.preferences.notifyArrival) {
-    return false;
+    return 'disabled';
   }
-  const { usesGeofence } = user.preferences;
-  return getArrivalReminderAt(event, organisation.settings, usesGeofence) <= now;
+  const dueAt = getArrivalReminderAt(event, organisation.settings, user.preferences.usesGeofence);
+  return dueAt <= now ? 'due' : 'deferred';
 }
 
+/** Creates the reminders that are due, and returns the participant ids of the deferred ones. */
 async function remindGuardians(
   dependencies: Dependencies,
   openEvent: OpenEvent,
   now: number,
-): Promise<void> {
+): Promise<string[]> {
   const { event } = openEvent;
   const job = { action: 'sendArrivalReminders', orgId: event.orgId, now };
-  for (const chunk of splitIntoChunks(await listCandidates(openEvent), GUARDIANS_PER_TRANSACTION)) {
-    const dueFlags = await Promise.all(
-      chunk.map(({ userId }) => isReminderDue(openEvent, userId, now)),
+  const reminders = groupByGuardian(await loadAwaitedParticipants(openEvent));
+  const deferred: ArrivalReminder[] = [];
+  for (const chunk of splitIntoChunks(reminders, GUARDIANS_PER_TRANSACTION)) {
+    const statuses = await Promise.all(
+      chunk.map(({ userId }) => getReminderStatus(openEvent, userId, now)),
     );
-    const reminders = chunk.filter((_, index) => dueFlags[index]);
+    const due = chunk.filter((_, index) => statuses[index] === 'due');
+    deferred.push(...chunk.filter((_, index) => statuses[index] === 'deferred'));
     await runJobTransaction(dependencies, job, context =>
-      Promise.all(
-        reminders.map(reminder => createArrivalReminder(context, event, 'schedule', reminder)),
-      ),
+      Promise.all(due.map(reminder => createArrivalReminder(context, event, 'schedule', reminder))),
     );
   }
+  return removeDuplicates(deferred.flatMap(({ participants }) => participants.map(({ id }) => id)));
 }
 
 /**
- * Reads an event's roster twice in all: when check-in opens, and at `startsAt`. A checkpoint
- * records each of the two, so every other run costs one further read for the event.
+ * Reads an event's roster when check-in opens, and only its deferred participants at `startsAt`.
+ * A checkpoint records each of the two, so every other run costs one further read for the event.
  */
 export function sendArrivalReminders(dependencies: Dependencies, now: number): Promise<void> {
   const { firestore } = dependencies;
@@ -89,16 +112,18 @@ export function sendArrivalReminders(dependencies: Dependencies, now: number): P
     const { orgId, startsAt, endsAt } = event;
     const organisation = await organisationStore.getOrRefuse('organisations', orgId);
     const store = createReadStore(firestore, orgId);
-    const id = `arrival_${event.id}_${startsAt}_${now < startsAt ? 'opening' : 'start'}`;
+    const id = getCheckpointId(event, now < startsAt ? 'opening' : 'start');
     if (
       !isCheckInOpen(event, organisation.settings, now) ||
       (await store.get('jobCheckpoints', id))
     ) {
       return;
     }
-    await remindGuardians(dependencies, { event, organisation, store }, now);
+    const openEvent = { event, organisation, store };
+    const deferredParticipantIds = await remindGuardians(dependencies, openEvent, now);
+    const checkpoint = { id, orgId, deferredParticipantIds, purgeAt: endsAt + DAY_MS };
     await runStoreTransaction(firestore, orgId, transactionStore =>
-      transactionStore.set('jobCheckpoints', { id, orgId, purgeAt: endsAt + DAY_MS }),
+      transactionStore.set('jobCheckpoints', checkpoint),
     );
   }
 

@@ -68,6 +68,8 @@ export interface PickupContactList {
 
 /** Records that a job finished one step for one event, so that later runs skip the step's reads. */
 export interface JobCheckpoint extends TenantEntity {
+  /** The participants with a guardian whose reminder was not due yet. */
+  deferredParticipantIds: string[];
   purgeAt: number;
 }
 
