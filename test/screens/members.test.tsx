@@ -1,5 +1,6 @@
+import { buildMembership } from '@kinlatch/domain/entities/membership';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createMember } from '../../dev/factories/organisations';
+import { createMember, writeDocuments } from '../../dev/factories/organisations';
 import { buildGuardian, createParticipant } from '../../dev/factories/roster';
 import { expectText, fillField, launchApp, openRoute, pressControl } from '../support/app';
 import { createTestOrganisation } from '../support/backend';
@@ -33,6 +34,29 @@ describe('Members', () => {
 
     await expectText('1 member');
     await expectText('Inés Núñez');
+  });
+
+  it('finds a member beyond the first page', async () => {
+    const memberships = Array.from({ length: 30 }, (_, index) =>
+      buildMembership(
+        { id: org.orgId, name: org.name },
+        {
+          userId: `parent${index}`,
+          email: `parent${index}@example.org`,
+          displayName: index === 0 ? 'Zoe Zhang' : 'Ana Rivera',
+          role: 'parent',
+          invitedAt: 0,
+        },
+      ),
+    );
+    await writeDocuments(org, 'memberships', memberships);
+    await launchApp(org.admin);
+    await openRoute('Members');
+    await screen.findAllByText('Ana Rivera');
+
+    await fillField('Search', 'zhang');
+
+    await expectText('Zoe Zhang');
   });
 
   it('suspends a member after a confirmation', async () => {

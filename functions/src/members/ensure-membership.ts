@@ -5,6 +5,7 @@ import {
   type Membership,
   type Role,
 } from '@kinlatch/domain/entities/membership';
+import { normaliseText } from '@kinlatch/domain/text';
 import { DAY_MS } from '@kinlatch/domain/time';
 import type { OrgContext } from '../actions/context';
 import { consumeRateLimit, type RateLimit } from '../actions/rate-limit';
@@ -47,7 +48,7 @@ export function saveMembership(
   before: Membership | undefined,
   after: Membership,
 ): void {
-  context.store.set('memberships', after);
+  context.store.set('memberships', { ...after, sortName: normaliseText(after.displayName) });
   recordAudit(context, { ...getMembershipAuditSubject(after), before, after });
 }
 

@@ -22,8 +22,8 @@ function getTitleKey({ before, after }: AuditEntry): TextKey {
 export function AuditChanges({ entry }: { entry: AuditEntry }): ReactElement | null {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const namesQuery = useAuditNames();
   const changes = listFieldChanges(entry);
+  const namesQuery = useAuditNames(changes);
 
   function renderChange(change: FieldChange, names: ValueContext['names']): ReactElement {
     const { field } = change;

@@ -2,10 +2,11 @@ import { AUDIT_ENTITY_TYPES, SYSTEM_USER_ID } from '@kinlatch/domain/entities/au
 import { sortByKey } from '@kinlatch/domain/lists';
 import type { AuditFilter } from '@kinlatch/domain/rules/audit-log';
 import { normaliseText } from '@kinlatch/domain/text';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { IconTile } from '../../components/media/IconTile';
 import type { Option } from '../../components/sheets/OptionSheet';
 import { useAllMembers } from '../../hooks/useAllMembers';
+import { useStaffMembers } from '../../hooks/useMemberships';
 import { en } from '../../i18n/locales/en';
 import { useTranslation } from '../../i18n/use-translation';
 import { FilterChip } from '../reports/FilterChip';
@@ -25,7 +26,9 @@ function sortByLabel(options: Option<string>[]): Option<string>[] {
 
 export function AuditFilterChips({ filter, onChange }: AuditFilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const members = useAllMembers().data;
+  const [hasOpenedPeople, setHasOpenedPeople] = useState(false);
+  const staff = useStaffMembers().data;
+  const members = useAllMembers({ isEnabled: hasOpenedPeople }).data ?? staff;
   const memberOptions = useMemo(
     () =>
       sortByLabel(
@@ -50,6 +53,7 @@ export function AuditFilterChips({ filter, onChange }: AuditFilterChipsProps): R
         ]}
         value={filter.actorUserId}
         onChange={actorUserId => onChange({ ...filter, actorUserId })}
+        onOpen={() => setHasOpenedPeople(true)}
       />
       <FilterChip
         title={t('audit.filters.action')}

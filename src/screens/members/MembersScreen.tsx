@@ -12,6 +12,7 @@ import { SearchField } from '../../components/inputs/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useAllMembers } from '../../hooks/useAllMembers';
+import { usePagedCollection } from '../../hooks/usePagedCollection';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
@@ -25,11 +26,19 @@ import { useMemberSearch } from './useMemberSearch';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElement {
   const { t } = useTranslation();
-  const { userId } = useSession();
+  const { orgId, userId } = useSession();
   const [searchText, setSearchText] = useState('');
   const [role, setRole] = useState<Role | null>(null);
   const [status, setStatus] = useState<MembershipStatus | null>(null);
-  const query = useAllMembers();
+  const pagedQuery = usePagedCollection('memberships', {
+    where: [['orgId', '==', orgId]],
+    orderBy: [['sortName', 'asc']],
+  });
+  // Firestore has no text search, so the phone searches and filters the whole list.
+  const needsAll = pagedQuery.hasMore && (searchText !== '' || role !== null || status !== null);
+  const allQuery = useAllMembers({ isEnabled: needsAll });
+  const query = needsAll ? allQuery : pagedQuery;
+  const isComplete = needsAll || !pagedQuery.hasMore;
   const searchMatches = useMemberSearch(query.data, searchText);
   const members = useMemo(
     () =>
@@ -48,7 +57,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
   return (
     <Screen
       title={t('members.title')}
-      subtitle={query.data && t('members.count', { count: members.length })}
+      subtitle={query.data && isComplete && t('members.count', { count: members.length })}
       layout="fixed"
       headerRight={
         <IconButton
@@ -99,6 +108,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
                   onPress={() => navigation.navigate('MemberDetail', { userId: member.userId })}
                 />
               )}
+              onEndReached={isComplete ? undefined : pagedQuery.loadMore}
               empty={<NoMemberMatches onClear={clearFilters} />}
             />
           </>

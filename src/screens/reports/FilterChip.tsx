@@ -10,6 +10,7 @@ interface FilterChipProps<Value> {
   onChange: (value: NoInfer<Value> | null) => void;
   /** Replaces the label of the selected option. */
   valueLabel?: string;
+  onOpen?: () => void;
 }
 
 /** A chip that shows a filter's value and opens its options. */
@@ -19,6 +20,7 @@ export function FilterChip<Value extends string>({
   value,
   onChange,
   valueLabel,
+  onOpen,
 }: FilterChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const label = valueLabel ?? options.find(option => option.value === value)?.label ?? title;
@@ -28,7 +30,10 @@ export function FilterChip<Value extends string>({
         label={label}
         accessibilityLabel={`${title}, ${label}`}
         isSelected={value !== null}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          setIsOpen(true);
+          onOpen?.();
+        }}
       />
       {isOpen && (
         <OptionSheet

@@ -1,3 +1,4 @@
+import { normaliseText } from '../text';
 import type { TenantEntity } from './base';
 
 export const ALL_ROLES = ['admin', 'volunteer', 'parent', 'pickup_contact'] as const;
@@ -17,6 +18,8 @@ export interface Membership extends TenantEntity {
   role: Role;
   status: MembershipStatus;
   displayName: string;
+  /** The normalised `displayName`, because Firestore orders strings by their bytes. */
+  sortName: string;
   /** Null while invited: the invitee can read this document, and the phone suffix is their proof of identity. */
   phone: string | null;
   photoId: string | null;
@@ -64,6 +67,7 @@ export function buildMembership(
     orgId: organisation.id,
     organisationName: organisation.name,
     authSubject: fields.userId,
+    sortName: normaliseText(fields.displayName),
     status: 'invited',
     phone: null,
     photoId: null,
