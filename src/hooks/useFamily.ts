@@ -34,7 +34,8 @@ export function useFamily(pollingIntervalMs = 0): QueryState<FamilyOverview> {
 
 /**
  * Polls while the user holds a pass or could receive one. A pickup contact may not listen to
- * attendances, so they poll often. For a guardian, polling only covers a reload that failed.
+ * attendances, so they poll often while they hold one. For a guardian, polling only covers a
+ * reload that failed. Nothing polls in the background.
  */
 export function useFamilyPolling(): void {
   const { settings } = useSession().organisation;
@@ -42,8 +43,9 @@ export function useFamilyPolling(): void {
   const events = useTodayEvents().data ?? [];
   const now = useNow();
   const isEventOpen = events.some(event => getEventStatus(event, settings, now) === 'open');
-  const intervalMs = children.every(({ isGuardian }) => isGuardian)
-    ? LONG_POLLING_INTERVAL_MS
-    : SHORT_POLLING_INTERVAL_MS;
+  const intervalMs =
+    passes.length > 0 && children.some(({ isGuardian }) => !isGuardian)
+      ? SHORT_POLLING_INTERVAL_MS
+      : LONG_POLLING_INTERVAL_MS;
   useFamily(passes.length > 0 || isEventOpen ? intervalMs : 0);
 }

@@ -33,7 +33,9 @@ export const actionApi = baseApi.injectEndpoints({
         call =>
         ({ services }) =>
           sendAction(services, { ...call, requestId: generateId() }),
-      providesTags: ['ActionQuery'],
+      // Home stays mounted, and its trend of closed events would otherwise reload after every release.
+      providesTags: (_output, _error, { action }) =>
+        action === 'getAttendanceTrend' ? [] : ['ActionQuery'],
     }),
   }),
 });
