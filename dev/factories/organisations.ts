@@ -40,6 +40,15 @@ export function generatePhone(): string {
   return `+1312${5_550_000 + phoneCount}`;
 }
 
+export function generateEmail(): string {
+  return `${randomUUID()}@example.org`;
+}
+
+/** For a record whose name must be unique in its organisation. */
+export function generateName(prefix: string): string {
+  return `${prefix} ${randomUUID().slice(0, 8)}`;
+}
+
 export function readDocument<Name extends CollectionName>(
   org: Tenant,
   name: Name,
@@ -81,7 +90,7 @@ export function runInOrganisation<Result>(
 /** A signed-up user without a membership. */
 export async function createUser(
   dependencies: Dependencies,
-  email = `${randomUUID()}@example.org`,
+  email = generateEmail(),
 ): Promise<TestUser> {
   const userId = await getOrCreateUserId(dependencies.auth, email);
   await runStoreTransaction(dependencies.firestore, null, store =>
