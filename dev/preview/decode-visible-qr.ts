@@ -30,7 +30,8 @@ async function decodeSvg(svg: SVGElement): Promise<string | null> {
 /** Decodes the QR code on this tab's screen from its pixels, as a camera would. */
 export async function decodeVisibleQr(): Promise<string | null> {
   const candidates = [...document.querySelectorAll('svg')].filter(
-    svg => svg.getBoundingClientRect().width >= MIN_QR_SIZE_PX,
+    svg =>
+      !svg.closest('[aria-hidden="true"]') && svg.getBoundingClientRect().width >= MIN_QR_SIZE_PX,
   );
   return (await Promise.all(candidates.map(decodeSvg))).find(text => text !== null) ?? null;
 }

@@ -4,23 +4,8 @@
   <meta name="viewport" content="width=device-width, initial-scale=1" />
   <title>Kinlatch</title>
   <link rel="icon" href="data:," />
+  <link rel="stylesheet" href="fonts.css" />
   <style>
-    @font-face {
-      font-family: NotoSans-Regular;
-      src: url(fonts/NotoSans-Regular.ttf);
-    }
-    @font-face {
-      font-family: NotoSans-Medium;
-      src: url(fonts/NotoSans-Medium.ttf);
-    }
-    @font-face {
-      font-family: NotoSans-SemiBold;
-      src: url(fonts/NotoSans-SemiBold.ttf);
-    }
-    @font-face {
-      font-family: NotoSans-Bold;
-      src: url(fonts/NotoSans-Bold.ttf);
-    }
     * {
       scrollbar-width: none;
     }
@@ -33,6 +18,15 @@
     }
     #root {
       display: flex;
+    }
+    input,
+    textarea {
+      outline: none;
+    }
+    /* On a phone, text in a row shrinks only if its style says so. */
+    :where([dir='auto']) {
+      flex-shrink: 0;
+      max-width: 100%;
     }
     /* react-native-web ignores thumbColor while a switch is on, and draws it smaller than a phone does. */
     div:has(> input[role='switch']) {

@@ -21,8 +21,6 @@ export const useFieldStyles = createThemedStyles(({ colors }) => ({
     minWidth: 0,
     paddingHorizontal: 0,
     paddingVertical: 13,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: FONTS.regular,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
