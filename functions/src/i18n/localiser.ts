@@ -3,6 +3,7 @@ import type { Organisation } from '@kinlatch/domain/entities/organisation';
 import type { Language } from '@kinlatch/domain/entities/user';
 import { formatList } from '@kinlatch/domain/text';
 import type { LeafPath } from '@kinlatch/domain/text-key';
+import { timeGrammarProcessor } from '@kinlatch/domain/time-grammar';
 import { createInstance } from 'i18next';
 import { en } from './locales/en';
 import { es } from './locales/es';
@@ -17,11 +18,12 @@ export interface Localiser extends DateFormatter {
   formatList: (items: readonly string[]) => string;
 }
 
-const i18next = createInstance();
+const i18next = createInstance().use(timeGrammarProcessor);
 void i18next.init({
   resources: { en: { translation: en }, es: { translation: es } },
   fallbackLng: 'en',
   initAsync: false,
+  postProcess: timeGrammarProcessor.name,
   // Messages are plain text. renderEmail escapes them for HTML.
   interpolation: { escapeValue: false },
 });
