@@ -5,7 +5,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { CrashBoundary } from '../components/feedback/CrashBoundary';
 import { ToastProvider } from '../components/feedback/ToastProvider';
 import { ConfirmationProvider } from '../components/sheets/ConfirmationProvider';
@@ -62,6 +62,7 @@ export function AppShell(): ReactElement {
 
   return (
     <ThemeContext value={theme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <CrashBoundary onError={crashReporter.reportError}>
         {orgId === null && <NavigationRoot />}
         {orgId !== null && !session && <SessionLoadingView query={sessionQuery} />}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SPACING } from '../../themes/tokens';
 import { ContentPaddingContext } from '../layout/Screen';
 import { Stack } from '../layout/Stack';
@@ -32,7 +33,9 @@ export function VirtualList<Item extends { id: string }>({
   empty,
   ...listProps
 }: VirtualListProps<Item>): ReactElement {
-  const paddingBottom = useContext(ContentPaddingContext);
+  // The keyboard overlaps the window, so the last rows need this space to scroll above it.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const paddingBottom = useContext(ContentPaddingContext) + keyboardHeight;
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     const title = getSectionTitle?.(item);

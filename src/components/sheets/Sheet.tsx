@@ -1,5 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from 'react';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -45,13 +51,15 @@ function SheetPanel({
   const dragOffset = useSharedValue(0);
 
   useEffect(() => progress.set(withTiming(1, { duration: ENTRY_DURATION_MS })), [progress]);
+  // Android calls the newest listener first. Subscribing once keeps the top sheet's listener the newest.
+  const handleBackPress = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
