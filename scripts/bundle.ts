@@ -7,12 +7,8 @@ import { getFunctionsBuildOptions } from './functions-build-options';
 
 const MAX_BYTECODE_BYTES = 8_000_000;
 
-/** The hosts for which hermes-compiler ships a binary. */
-const HERMESC_DIRECTORIES: Record<string, string> = {
-  'linux-x64': 'linux64-bin',
-  'darwin-x64': 'osx-bin',
-  'darwin-arm64': 'osx-bin',
-};
+/** Both native release builds read the same file. */
+const PACKAGER_FLAGS = readFileSync('scripts/packager-flags.txt', 'utf8').trim().split('\n');
 
 function assertProductionSources(bundleName: string, sourcePaths: string[]): void {
   const devPath = sourcePaths
@@ -33,17 +29,15 @@ function bundleFunctions(): void {
 }
 
 function compileBytecode(platform: MobilePlatform, bundlePath: string): void {
-  const host = `${process.platform}-${process.arch}`;
-  const directory = HERMESC_DIRECTORIES[host];
-  if (!directory) {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
     console.log(
-      `${platform}: ${bundlePath}, not compiled because hermesc has no build for ${host}`,
+      `${platform}: ${bundlePath}, not compiled because hermesc has no build for Linux on ${process.arch}`,
     );
     return;
   }
   const bytecodePath = `${bundlePath}.hbc`;
   // These are the flags of a native release build, which moves debug information to the source map.
-  execFileSync(`node_modules/hermes-compiler/hermesc/${directory}/hermesc`, [
+  execFileSync('scripts/hermesc', [
     '-O',
     '-w',
     '-emit-binary',
@@ -69,7 +63,7 @@ function bundleApp(platform: MobilePlatform): void {
       'bundle',
       `--platform=${platform}`,
       '--dev=false',
-      '--minify=false',
+      ...PACKAGER_FLAGS,
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,

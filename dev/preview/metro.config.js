@@ -1,7 +1,6 @@
 const path = require('node:path');
-const { mergeConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const express = require('express');
-const phoneConfig = require('../../metro.config');
 
 const projectRoot = path.resolve(__dirname, '../..');
 
@@ -23,7 +22,7 @@ function resolveRequest(context, moduleName, platform) {
   );
 }
 
-module.exports = mergeConfig(phoneConfig, {
+module.exports = mergeConfig(getDefaultConfig(projectRoot), {
   projectRoot,
   resolver: { platforms: ['android', 'ios', 'web'], resolveRequest },
   server: {
