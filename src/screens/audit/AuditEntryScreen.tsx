@@ -35,7 +35,7 @@ export function AuditEntryScreen({ route }: ScreenProps<'AuditEntry'>): ReactEle
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { deviceId } = useServices().device;
-  const contextText = getContextText(entry);
+  const contextText = getContextText(t, entry, formatters);
   return (
     <Screen title={t('audit.entryTitle')}>
       <Card gap={8} align="center">

@@ -18,7 +18,11 @@ import { AuditSentence } from './AuditSentence';
 export function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const details = joinDetails(useFormatters().formatTime(entry.at), getContextText(entry));
+  const formatters = useFormatters();
+  const details = joinDetails(
+    formatters.formatTime(entry.at),
+    getContextText(t, entry, formatters),
+  );
   return (
     <Touchable
       label={`${getSentenceParts(t, entry).join('')}, ${details}`}

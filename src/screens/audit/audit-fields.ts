@@ -21,12 +21,14 @@ interface StoredSnapshot extends Snapshot {
   lng?: number | null;
 }
 
-/** Lifts nested values to the top level and joins coordinates into `position`. */
+/** Lifts nested values to the top level, joins coordinates into `position` and drops a try count of 0. */
 export function flattenSnapshot(snapshot: object | null): Snapshot {
-  const { settings, decline, lat, lng, ...fields }: StoredSnapshot = snapshot ?? {};
+  const { settings, decline, lat, lng, failedPhoneTries, ...fields }: StoredSnapshot =
+    snapshot ?? {};
   return {
     ...fields,
     ...settings,
+    ...(Boolean(failedPhoneTries) && { failedPhoneTries }),
     ...(decline && { note: decline.note }),
     ...(typeof lat === 'number' && { position: `${lat},${lng}` }),
   };

@@ -1,4 +1,5 @@
 import type { AuditEntry } from '@kinlatch/domain/entities/audit-entry';
+import type { Formatters } from '../../hooks/useFormatters';
 import { en } from '../../i18n/locales/en';
 import type { TextKey, Translate } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
@@ -39,17 +40,23 @@ function markName(name: string): string {
 export function getSentenceParts(t: Translate, entry: AuditEntry): string[] {
   return t(getSentenceKey(entry), {
     actor: markName(entry.actorName),
-    name: markName(entry.entityName),
+    name: markName(entry.entityName || t('audit.erasedName')),
     collector: markName(String(flattenSnapshot(entry.after).releasedToName ?? '')),
   }).split(NAME_DELIMITER);
 }
 
-/** The participant and event that the entry concerns, where its sentence does not name them. */
-export function getContextText({ before, after, entityName }: AuditEntry): string {
-  const { participantName, eventName } = flattenSnapshot(after ?? before);
+/** The participant and event that the sentence leaves out, and the day that tells the events of a series apart. */
+export function getContextText(
+  t: Translate,
+  { before, after, entityName, entityType }: AuditEntry,
+  { formatInstant }: Pick<Formatters, 'formatInstant'>,
+): string {
+  const { participantName, eventName, startsAt, eventStartsAt } = flattenSnapshot(after ?? before);
+  const start = entityType === 'duty' ? eventStartsAt : startsAt;
   return joinDetails(
     ...[participantName, eventName]
       .filter(name => typeof name === 'string')
       .filter(name => !entityName.includes(name)),
+    typeof start === 'number' && t('audit.eventDay', { date: formatInstant(start, 'shortDate') }),
   );
 }

@@ -1,10 +1,11 @@
 import { createDateFormatter } from '@kinlatch/domain/date-format';
 import { createI18n } from '../../i18n/create-i18n';
 import { listFieldChanges } from './audit-fields';
-import { getSentenceParts } from './audit-sentence';
+import { getContextText, getSentenceParts } from './audit-sentence';
 import { formatAuditValue } from './audit-values';
 
 const { t } = createI18n('en');
+const formatters = createDateFormatter('en-GB', 'America/Chicago');
 
 describe('getSentenceParts', () => {
   it.each([
@@ -15,6 +16,7 @@ describe('getSentenceParts', () => {
       {},
       { releasedToName: 'Ana' },
     ],
+    ['Grace checked in Mia', 'registerFamily', 'attendance', null, { status: 'checked_in' }],
     ['Grace added Mia', 'saveParticipant', 'participant', null, {}],
     ['Grace edited the profile of Mia', 'saveParticipant', 'participant', {}, {}],
     ['Grace invited Mia', 'saveGuardian', 'membership', null, { status: 'invited' }],
@@ -26,7 +28,23 @@ describe('getSentenceParts', () => {
   });
 });
 
+describe('getContextText', () => {
+  it.each([
+    ['duty', 'eventStartsAt'],
+    ['event', 'startsAt'],
+  ])('gives the day of the %s', (entityType, field) => {
+    const after = { [field]: Date.parse('2027-01-17T15:30:00Z') };
+    const entry = { entityType, entityName: 'Sunday School', after };
+
+    expect(getContextText(t, entry, formatters)).toBe('Event on 17 Jan');
+  });
+});
+
 describe('listFieldChanges', () => {
+  it('leaves out the try count of a new invitation', () => {
+    expect(listFieldChanges({ before: null, after: { failedPhoneTries: 0 } })).toEqual([]);
+  });
+
   it('leaves out unchanged fields, ids and internal state', () => {
     const before = { firstName: 'Mia', allergies: [], medicalRevision: 0, guardianUserIds: [] };
     const after = { ...before, allergies: ['egg'], medicalRevision: 1, guardianUserIds: ['u1'] };
@@ -48,7 +66,7 @@ describe('formatAuditValue', () => {
   const context = {
     t,
     entityType: 'attendance',
-    formatters: createDateFormatter('en-GB', 'America/Chicago'),
+    formatters,
     names: { members: new Map([['u1', 'Sam']]), groups: new Map([['g1', 'Juniors']]) },
   };
 
