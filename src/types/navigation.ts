@@ -16,7 +16,8 @@ export type TabRoutes = {
   HomeTab: undefined;
   /** `guardianUserId` comes from a scanned family code and opens that family's confirmation. */
   StationTab: { eventId?: string; guardianUserId?: string } | undefined;
-  ParticipantsTab: undefined;
+  /** `groupId` sets the list's group filter. */
+  ParticipantsTab: { groupId: string } | undefined;
   MoreTab: undefined;
   ChildrenTab: undefined;
   ContactsTab: undefined;

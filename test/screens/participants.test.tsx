@@ -20,6 +20,11 @@ async function openDetail(member, { id }, options) {
   return phone;
 }
 
+const listRowLabels = () =>
+  screen.queryAllByLabelText(/, 4 years/).map(({ props }) => props.accessibilityLabel);
+const expectFirstNames = names =>
+  waitFor(() => expect(listRowLabels().map(label => label.split(' ')[0])).toEqual(names));
+
 describe('the participant list', () => {
   let volunteer;
 
@@ -40,11 +45,6 @@ describe('the participant list', () => {
     await pressControl('Participants');
   });
 
-  const listRowLabels = () =>
-    screen.queryAllByLabelText(/, 4 years/).map(({ props }) => props.accessibilityLabel);
-  const expectFirstNames = names =>
-    waitFor(() => expect(listRowLabels().map(label => label.split(' ')[0])).toEqual(names));
-
   it('marks missing contacts, presence and allergies, and hides archived participants', async () => {
     await waitFor(() =>
       expect(listRowLabels()).toEqual([
@@ -61,10 +61,33 @@ describe('the participant list', () => {
   });
 
   it.each([
-    [['All groups', /^Explorers$/], 'Inés'],
+    [['Group, All groups', /^Explorers$/], 'Inés'],
     [['Needs contacts 1'], 'Finn'],
     [['Archived'], 'Zoe'],
   ])('filters with %s', async (controlNames, expectedName) => {
+    for (const name of controlNames) {
+      await pressControl(name);
+    }
+    await expectFirstNames([expectedName]);
+  });
+});
+
+describe('the links from Groups to the participant list', () => {
+  let admin;
+
+  beforeAll(async () => {
+    const fixture = await createFamilyFixture();
+    const { id } = await createGroup(fixture.org);
+    await createParticipants(fixture.org, [{ firstName: 'Finn', groupIds: [id] }]);
+    admin = fixture.admin;
+  });
+
+  it.each([
+    ['the members of a group', [/^Explorers, /, /^1 child, /], 'Finn'],
+    ['the participants without a group', [/isn’t in a group/], 'Mia'],
+  ])('lists %s', async (_description, controlNames, expectedName) => {
+    await launchApp(admin);
+    await openRoute('Groups');
     for (const name of controlNames) {
       await pressControl(name);
     }
@@ -92,6 +115,13 @@ describe('the participant detail', () => {
     await pressControl('Show');
     await expectText('Asthma');
     expect(storage.listKeys().map(storage.getString).join()).not.toContain('Asthma');
+  });
+
+  it("opens a guardian's membership", async () => {
+    await openDetail(fixture.admin, fixture.participant);
+    await pressControl(/^Ana Rivera, /);
+    await pressControl(/^Has joined the app/);
+    await expectText('Linked children');
   });
 
   it('calls a guardian after a restart without a connection', async () => {

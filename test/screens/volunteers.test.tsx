@@ -1,5 +1,6 @@
 import { DAY_MS } from '@kinlatch/domain/time';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createMember } from '../../dev/factories/organisations';
 import { sendDutyReminders } from '../../functions/src/volunteers/send-duty-reminders';
 import { navigationRef } from '../../src/navigation/navigation-ref';
 import {
@@ -64,6 +65,17 @@ describe('Volunteers & teams', () => {
     await pressControl('Fill Helper');
 
     expect(await screen.findByLabelText(/^Sam Whitlock.*Check expired$/)).toBeDisabled();
+  });
+
+  it('explains why an invited volunteer cannot be chosen yet', async () => {
+    const { org, admin } = await createTeamFixture();
+    await createMember(org, 'volunteer', { status: 'invited' });
+    await openBoard(admin);
+    await pressControl('Add duty');
+
+    await pressControl(/^Person, /);
+
+    await expectText('1 more person appears here once they accept their invitation.');
   });
 
   it('staffs following events by copying duties and accepting suggestions', async () => {

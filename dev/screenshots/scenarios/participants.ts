@@ -26,7 +26,7 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('list-none-archived');
     await app.launchApp(church.volunteer);
     await app.pressControl('Participants');
-    await app.pressControl('All groups');
+    await app.pressControl('Group, All groups');
     await app.captureScreen('list-group-filter');
     await app.pressControl('Explorers');
     await app.setOnline(false);

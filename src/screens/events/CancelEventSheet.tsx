@@ -19,7 +19,7 @@ export function CancelEventSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const confirmSuccess = useSuccessFeedback();
+  const reportSuccess = useSuccessFeedback();
   const cancelEvent = useAction('cancelEvent');
   const hasEnded = useNow() > event.endsAt;
   const [scope, setScope] = useState<SeriesScope>('single');
@@ -27,7 +27,7 @@ export function CancelEventSheet({
   async function submitCancellation(): Promise<void> {
     const result = await cancelEvent.run({ eventId: event.id, scope });
     if (result.isSuccess) {
-      confirmSuccess(t('events.cancel.done', { name: event.name }));
+      reportSuccess(t('events.cancel.done', { name: event.name }));
       onClose();
     }
   }

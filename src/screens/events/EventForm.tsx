@@ -25,7 +25,7 @@ export function EventForm({ event }: { event: OrgEvent | null }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { timezone } = useSession().organisation;
-  const confirmSuccess = useSuccessFeedback();
+  const reportSuccess = useSuccessFeedback();
   const saveEvent = useAction('saveEvent');
   const schema = useMemo(() => createZonedEventSchema(timezone), [timezone]);
   const [openedAt] = useState(() => getCorrectedTime(services));
@@ -39,7 +39,7 @@ export function EventForm({ event }: { event: OrgEvent | null }): ReactElement {
   const submitEvent = form.handleSubmit(async values => {
     const result = await saveEvent.run(values);
     if (result.isSuccess) {
-      confirmSuccess(t('events.form.saved', { name: values.name }));
+      reportSuccess(t('events.form.saved', { name: values.name }));
       leaveScreen();
     }
   });

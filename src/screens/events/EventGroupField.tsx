@@ -1,4 +1,5 @@
 import { countExpected } from '@kinlatch/domain/rules/dashboard';
+import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFormField } from '../../components/forms/use-form-field';
@@ -38,6 +39,7 @@ export function EventGroupField({ form: { control, setValue } }: EventFieldsProp
             key={id}
             label={name}
             isSelected={groupIds.includes(id)}
+            trailingIcon={groupIds.includes(id) ? Check : undefined}
             onPress={() => setValue('groupIds', toggleItem(groupIds, id), USER_EDIT)}
           />
         ))}

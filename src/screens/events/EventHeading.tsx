@@ -2,13 +2,11 @@ import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
-import { Badge } from '../../components/feedback/Badge';
 import { Banner } from '../../components/feedback/Banner';
-import { Row, Stack } from '../../components/layout/Stack';
-import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useTranslation } from '../../i18n/use-translation';
+import { DetailHeading } from '../shared/DetailHeading';
 import { DateTile } from './DateTile';
 import { useEventBadge } from './useEventBadge';
 
@@ -19,23 +17,18 @@ export function EventHeading({ event }: { event: OrgEvent }): ReactElement {
   const isCancelled = event.cancelledAt !== null;
   return (
     <>
-      <Row gap={14}>
-        <DateTile instant={event.startsAt} tone={isCancelled ? 'neutral' : 'primary'} isLarge />
-        <Stack gap={4} isFlexible>
-          <Text role="heading" variant="title">
-            {event.name}
-          </Text>
-          <Row gap={8} isWrapping>
-            <Text variant="secondary" color="muted">
-              {formatRelativeDay(event.startsAt)}
-            </Text>
-            {badge && <Badge {...badge} />}
-            {event.seriesId !== null && !isCancelled && (
-              <Badge icon={Repeat} label={t('events.detail.repeats')} />
-            )}
-          </Row>
-        </Stack>
-      </Row>
+      <DetailHeading
+        leading={
+          <DateTile instant={event.startsAt} tone={isCancelled ? 'neutral' : 'primary'} isLarge />
+        }
+        title={event.name}
+        subtitle={formatRelativeDay(event.startsAt)}
+        badges={[
+          badge,
+          event.seriesId !== null &&
+            !isCancelled && { icon: Repeat, label: t('events.detail.repeats') },
+        ]}
+      />
       {isCancelled && (
         <Banner
           tone="danger"

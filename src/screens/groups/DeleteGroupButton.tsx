@@ -1,12 +1,10 @@
 import type { Group } from '@kinlatch/domain/entities/participant';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/buttons/Button';
-import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
 import { useAction } from '../../hooks/useAction';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../i18n/use-translation';
-import { ErrorBanner } from '../shared/ErrorBanner';
+import { DestructiveButton } from '../shared/DestructiveButton';
 import { useGroupCounts } from './useGroupCounts';
 
 interface DeleteGroupButtonProps {
@@ -16,7 +14,6 @@ interface DeleteGroupButtonProps {
 
 export function DeleteGroupButton({ group, onDeleted }: DeleteGroupButtonProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const reportSuccess = useSuccessFeedback();
   const request = useAction('deleteGroup');
   const memberCount = useGroupCounts().get(group.id)?.memberCount ?? 0;
@@ -33,32 +30,21 @@ export function DeleteGroupButton({ group, onDeleted }: DeleteGroupButtonProps):
     }
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('groups.delete.title', { name: group.name }),
-      message: t('groups.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteGroup();
-    }
-  }
-
   return (
-    <>
-      <ErrorBanner error={request.error} onRetry={deleteGroup} />
-      <Button
-        label={
-          request.isRunning && memberCount > 0
-            ? t('groups.delete.progress', { count: memberCount })
-            : t('groups.delete.action')
-        }
-        icon={Trash}
-        variant="dangerTinted"
-        isBusy={request.isRunning}
-        onPress={confirmDeletion}
-      />
-    </>
+    <DestructiveButton
+      label={
+        request.isRunning && memberCount > 0
+          ? t('groups.delete.progress', { count: memberCount })
+          : t('groups.delete.action')
+      }
+      icon={Trash}
+      confirmation={{
+        title: t('groups.delete.title', { name: group.name }),
+        message: t('groups.delete.message'),
+        confirmLabel: t('common.delete'),
+      }}
+      request={request}
+      onConfirm={deleteGroup}
+    />
   );
 }

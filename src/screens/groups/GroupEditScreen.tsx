@@ -5,6 +5,8 @@ import {
   FormTextField,
   NAME_INPUT_PROPS,
 } from '../../components/forms/FormTextField';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
@@ -12,8 +14,10 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
 import { generateId } from '../../utils/generate-id';
+import { FieldPair } from '../events/FieldPair';
 import { FormScreen } from '../shared/FormScreen';
 import { DeleteGroupButton } from './DeleteGroupButton';
+import { GroupMembersRow } from './GroupMembersRow';
 
 export function GroupEditScreen({ route }: ScreenProps<'GroupEdit'>): ReactElement {
   const group = route.params?.group;
@@ -47,19 +51,25 @@ export function GroupEditScreen({ route }: ScreenProps<'GroupEdit'>): ReactEleme
         label={t('common.fields.name')}
         placeholder={t('groups.fields.namePlaceholder')}
       />
-      <FormNumberField
-        control={control}
-        name="ageMin"
-        label={t('groups.fields.ageMin')}
-        isOptional
-      />
-      <FormNumberField
-        control={control}
-        name="ageMax"
-        label={t('groups.fields.ageMax')}
-        hint={t('groups.fields.agesHint')}
-        isOptional
-      />
+      <Stack gap={6}>
+        <FieldPair>
+          <FormNumberField
+            control={control}
+            name="ageMin"
+            label={t('groups.fields.ageMin')}
+            isOptional
+          />
+          <FormNumberField
+            control={control}
+            name="ageMax"
+            label={t('groups.fields.ageMax')}
+            isOptional
+          />
+        </FieldPair>
+        <Text variant="secondary" color="muted">
+          {t('groups.fields.agesHint')}
+        </Text>
+      </Stack>
       <FormNumberField
         control={control}
         name="capacity"
@@ -67,6 +77,7 @@ export function GroupEditScreen({ route }: ScreenProps<'GroupEdit'>): ReactEleme
         hint={t('groups.fields.capacityHint')}
         isOptional
       />
+      {group && <GroupMembersRow groupId={group.id} />}
       {group && <DeleteGroupButton group={group} onDeleted={leaveScreen} />}
     </FormScreen>
   );

@@ -11,14 +11,17 @@ import { useGroups } from '../../hooks/useGroups';
 import { useRoster } from '../../hooks/useRoster';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
+import { NO_GROUP_ID } from '../participants/list/filter-participants';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryView } from '../shared/QueryView';
 import { GroupCard } from './GroupCard';
 import { useGroupCounts } from './useGroupCounts';
+import { useParticipantsLink } from './useParticipantsLink';
 
 export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElement {
   const { t } = useTranslation();
   const query = combineQueryStates({ groups: useGroups(), roster: useRoster() });
+  const openParticipants = useParticipantsLink();
   const counts = useGroupCounts();
   const ungroupedCount = counts.get(null)?.memberCount ?? 0;
   const createAction = {
@@ -49,6 +52,7 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElemen
                   tone="neutral"
                   icon={Info}
                   message={t('groups.ungrouped', { count: ungroupedCount })}
+                  onPress={() => openParticipants(NO_GROUP_ID)}
                 />
               )
             }

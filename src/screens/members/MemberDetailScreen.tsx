@@ -36,7 +36,10 @@ export function MemberDetailScreen({
             membership.status === 'invited' ? (
               <PendingInvitationButtons membership={membership} />
             ) : (
-              userId !== session.userId && <SuspensionButton membership={membership} />
+              // The key drops a failed request once its change arrives, so that Retry cannot reverse it.
+              userId !== session.userId && (
+                <SuspensionButton key={membership.status} membership={membership} />
+              )
             )
           }
         >

@@ -1,19 +1,20 @@
 import type { Membership } from '@kinlatch/domain/entities/membership';
-import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
-import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
 import { useAction } from '../../hooks/useAction';
 import { useResultFeedback } from '../../hooks/useResultFeedback';
+import { useScreenExit } from '../../hooks/useScreenExit';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../i18n/use-translation';
+import { DestructiveButton } from '../shared/DestructiveButton';
 
 export function PendingInvitationButtons({ membership }: { membership: Membership }): ReactElement {
   const { userId, displayName, email } = membership;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveScreen = useScreenExit();
   const reportResult = useResultFeedback();
-  const requestConfirmation = useConfirmation();
+  const reportSuccess = useSuccessFeedback();
   const resendInvitation = useAction('resendInvitation');
   const withdrawInvitation = useAction('withdrawInvitation');
 
@@ -21,20 +22,10 @@ export function PendingInvitationButtons({ membership }: { membership: Membershi
     reportResult(await resendInvitation.run({ userId }), t('members.invite.sent', { email }));
   }
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('members.withdraw.title', { name: displayName }),
-      message: t('members.withdraw.message'),
-      confirmLabel: t('members.withdraw.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    const result = await withdrawInvitation.run({ userId });
-    reportResult(result, t('members.withdraw.done'));
-    if (result.isSuccess && navigation.isFocused()) {
-      navigation.goBack();
+  async function submitWithdrawal(): Promise<void> {
+    if ((await withdrawInvitation.run({ userId })).isSuccess) {
+      reportSuccess(t('members.withdraw.done'));
+      leaveScreen();
     }
   }
 
@@ -46,11 +37,15 @@ export function PendingInvitationButtons({ membership }: { membership: Membershi
         isBusy={resendInvitation.isRunning}
         onPress={submitResend}
       />
-      <Button
-        variant="dangerTinted"
+      <DestructiveButton
         label={t('members.withdraw.action')}
-        isBusy={withdrawInvitation.isRunning}
-        onPress={confirmWithdrawal}
+        confirmation={{
+          title: t('members.withdraw.title', { name: displayName }),
+          message: t('members.withdraw.message'),
+          confirmLabel: t('members.withdraw.confirm'),
+        }}
+        request={withdrawInvitation}
+        onConfirm={submitWithdrawal}
       />
     </>
   );

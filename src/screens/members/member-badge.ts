@@ -1,4 +1,8 @@
-import { isInvitationLocked, type Membership } from '@kinlatch/domain/entities/membership';
+import {
+  isInvitationLocked,
+  type Membership,
+  type MembershipStatus,
+} from '@kinlatch/domain/entities/membership';
 import Lock from 'lucide-react-native/icons/lock';
 import type { BadgeProps } from '../../components/feedback/Badge';
 import type { Translate } from '../../i18n/use-translation';
@@ -8,8 +12,15 @@ export function getMemberBadge(t: Translate, membership: Membership): BadgeProps
   if (isInvitationLocked(membership)) {
     return { tone: 'warning', icon: Lock, label: t('members.statuses.locked') };
   }
-  const { status } = membership;
-  if (status === 'active') {
+  return getMemberStatusBadge(t, membership.status);
+}
+
+/** Undefined for an active member, and for a null `status`. */
+export function getMemberStatusBadge(
+  t: Translate,
+  status: MembershipStatus | null,
+): BadgeProps | undefined {
+  if (status === null || status === 'active') {
     return undefined;
   }
   return {

@@ -32,7 +32,8 @@ export function useCountryOptions(): Option<string>[] {
 }
 
 function toTimeZoneOption(timezone: string, now: number): Option<string> {
-  const [region] = timezone.split('/');
+  // "North Dakota" for `America/North_Dakota/Center`, whose city alone says little.
+  const region = timezone.split('/').slice(0, -1).pop()?.replace(/_/g, ' ');
   return {
     value: timezone,
     label: getTimeZoneCity(timezone),

@@ -23,7 +23,7 @@ function parseHexColor(text: string): string {
 
 export function BrandingScreen(): ReactElement {
   const { t } = useTranslation();
-  const showSuccess = useSuccessFeedback();
+  const reportSuccess = useSuccessFeedback();
   const { organisation } = useSession();
   const updateOrganisation = useAction('updateOrganisation');
   const { control, handleSubmit, setValue, formState } = useValidatedForm(brandingSchema, {
@@ -39,7 +39,7 @@ export function BrandingScreen(): ReactElement {
 
   const submitBranding = handleSubmit(async values => {
     if ((await updateOrganisation.run(values)).isSuccess) {
-      showSuccess(t('settings.branding.saved'));
+      reportSuccess(t('settings.branding.saved'));
       leaveScreen();
     }
   });

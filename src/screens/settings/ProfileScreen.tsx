@@ -20,7 +20,7 @@ import { PhotoField } from '../shared/PhotoField';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const showSuccess = useSuccessFeedback();
+  const reportSuccess = useSuccessFeedback();
   const { membership, organisation } = useSession();
   const isCollector = useIsCollector();
   const updateProfile = useAction('updateProfile');
@@ -32,7 +32,7 @@ export function ProfileScreen(): ReactElement {
 
   const submitProfile = handleSubmit(async values => {
     if ((await updateProfile.run(values)).isSuccess) {
-      showSuccess(t('settings.profile.saved'));
+      reportSuccess(t('settings.profile.saved'));
       leaveScreen();
     }
   });

@@ -18,7 +18,7 @@ interface OrganisationEditor {
 /** Saves one setting at a time, and keeps a failed change for a retry. */
 export function useOrganisationEditor(): OrganisationEditor {
   const { t } = useTranslation();
-  const showSuccess = useSuccessFeedback();
+  const reportSuccess = useSuccessFeedback();
   const isOnline = useIsOnline();
   const { run, isRunning, error } = useAction('updateOrganisation');
   const [latestChange, setLatestChange] = useState<OrganisationChange>({});
@@ -26,7 +26,7 @@ export function useOrganisationEditor(): OrganisationEditor {
   async function saveChange(change: OrganisationChange): Promise<void> {
     setLatestChange(change);
     if ((await run(change)).isSuccess) {
-      showSuccess(t('settings.saved'));
+      reportSuccess(t('settings.saved'));
     }
   }
 

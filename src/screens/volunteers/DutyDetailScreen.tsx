@@ -7,11 +7,8 @@ import {
 } from '@kinlatch/domain/rules/duties';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement, ReactNode } from 'react';
-import { Badge } from '../../components/feedback/Badge';
 import { Banner } from '../../components/feedback/Banner';
 import { Screen } from '../../components/layout/Screen';
-import { Row, Stack } from '../../components/layout/Stack';
-import { Text } from '../../components/text/Text';
 import { useDocument } from '../../hooks/useFirestore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
@@ -20,6 +17,7 @@ import { useUpcomingDuties } from '../../hooks/useUpcomingDuties';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
 import { DateTile } from '../events/DateTile';
+import { DetailHeading } from '../shared/DetailHeading';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryScreen } from '../shared/QueryScreen';
 import { ChooseAssigneeButton } from './ChooseAssigneeButton';
@@ -36,7 +34,7 @@ import { useTeams } from './useTeams';
 export function DutyDetailScreen({ route }: ScreenProps<'DutyDetail'>): ReactElement {
   const { dutyId } = route.params;
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatRelativeDay } = useFormatters();
   const { userId, isAdmin } = useSession();
   const now = useNow();
   const findStaff = useStaffLookup();
@@ -73,22 +71,18 @@ export function DutyDetailScreen({ route }: ScreenProps<'DutyDetail'>): ReactEle
       {duty => (
         <Screen headerRight={isAdmin && <DutyMenu duty={duty} />} footer={renderFooter(duty)}>
           <OfflineBanner />
-          <Row gap={14}>
-            <DateTile
-              isLarge
-              instant={duty.eventStartsAt}
-              tone={duty.status === 'cancelled' ? 'neutral' : 'primary'}
-            />
-            <Stack gap={3} align="flex-start" isFlexible>
-              <Text role="heading" variant="title">
-                {duty.title}
-              </Text>
-              <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
-                {formatInstant(duty.eventStartsAt, 'weekdayDate')}
-              </Text>
-              <Badge {...getDutyBadge(t, duty)} />
-            </Stack>
-          </Row>
+          <DetailHeading
+            leading={
+              <DateTile
+                isLarge
+                instant={duty.eventStartsAt}
+                tone={duty.status === 'cancelled' ? 'neutral' : 'primary'}
+              />
+            }
+            title={duty.title}
+            subtitle={formatRelativeDay(duty.eventStartsAt)}
+            badges={[getDutyBadge(t, duty)]}
+          />
           {duty.decline && duty.status === 'open' && (
             <Banner
               tone="warning"

@@ -14,6 +14,7 @@ import { type MenuItem, MenuSheet } from '../../components/sheets/MenuSheet';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { useResultFeedback } from '../../hooks/useResultFeedback';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 
@@ -21,7 +22,8 @@ import { useTranslation } from '../../i18n/use-translation';
 export function DutyMenu({ duty }: { duty: Duty }): ReactElement {
   const { id: dutyId, eventId, title } = duty;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
+  const leaveScreen = useScreenExit();
   const { settings } = useSession().organisation;
   const now = useNow();
   const requestConfirmation = useConfirmation();
@@ -49,8 +51,8 @@ export function DutyMenu({ duty }: { duty: Duty }): ReactElement {
     if (isConfirmed) {
       const result = await deleteDuty.run({ dutyId });
       reportResult(result, t('volunteers.deleted', { name: title }));
-      if (result.isSuccess && navigation.isFocused()) {
-        navigation.goBack();
+      if (result.isSuccess) {
+        leaveScreen();
       }
     }
   }
@@ -60,7 +62,7 @@ export function DutyMenu({ duty }: { duty: Duty }): ReactElement {
       icon: Pencil,
       label: t('volunteers.duty.edit'),
       subtitle: t('volunteers.duty.editHint'),
-      onPress: () => navigation.navigate('DutyEdit', { eventId, dutyId }),
+      onPress: () => navigate('DutyEdit', { eventId, dutyId }),
     },
     duty.status === 'assigned' && {
       icon: Check,

@@ -8,11 +8,14 @@ import {
   listDutyCandidates,
   type Staffing,
 } from '@kinlatch/domain/rules/duty-suggestions';
+import Mail from 'lucide-react-native/icons/mail';
 import { type ReactElement, useMemo, useState } from 'react';
+import { Banner } from '../../components/feedback/Banner';
 import { SearchField } from '../../components/inputs/SearchField';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
 import { Sheet } from '../../components/sheets/Sheet';
+import { useStaffMembers } from '../../hooks/useMemberships';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
 import { MemberRow } from '../members/MemberRow';
@@ -51,6 +54,8 @@ export function PersonPickerSheet({
   const { t } = useTranslation();
   const { formatStart, describeIssues, describeCandidate } = useDutyText();
   const requestConfirmation = useConfirmation();
+  const invitedCount =
+    useStaffMembers().data?.filter(({ status }) => status === 'invited').length ?? 0;
   const [searchText, setSearchText] = useState('');
   const candidates = useMemo(() => {
     const rows = listDutyCandidates(duty, staffing).map(candidate => ({
@@ -102,6 +107,15 @@ export function PersonPickerSheet({
             onPress={() => selectCandidate(candidate)}
           />
         )}
+        footer={
+          invitedCount > 0 && (
+            <Banner
+              tone="neutral"
+              icon={Mail}
+              message={t('volunteers.picker.invited', { count: invitedCount })}
+            />
+          )
+        }
         empty={<NoMemberMatches onClear={() => setSearchText('')} />}
       />
     </Sheet>

@@ -3,7 +3,6 @@ import type { Duty } from '@kinlatch/domain/entities/volunteers';
 import { isDutyFillable, sortDuties } from '@kinlatch/domain/rules/duties';
 import { suggestAssignments } from '@kinlatch/domain/rules/duty-suggestions';
 import { DAY_MS } from '@kinlatch/domain/time';
-import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Banner } from '../../components/feedback/Banner';
@@ -13,6 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../i18n/use-translation';
 import { OfflineBanner } from '../shared/OfflineBanner';
@@ -26,7 +26,7 @@ const WEEKS_SCOPE_MS = 5 * 7 * DAY_MS;
 
 export function SuggestionReview({ event, staffing }: EventStaffing): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveScreen = useScreenExit();
   const { formatEventTitle } = useDutyText();
   const reportSuccess = useSuccessFeedback();
   const assignDuties = useAction('assignDuties');
@@ -58,9 +58,7 @@ export function SuggestionReview({ event, staffing }: EventStaffing): ReactEleme
     const result = await assignDuties.run({ assignments });
     if (result.isSuccess) {
       reportSuccess(t('volunteers.suggestions.done', { count: assignments.length }));
-    }
-    if (result.isSuccess && navigation.isFocused()) {
-      navigation.goBack();
+      leaveScreen();
     }
   }
 

@@ -5,24 +5,23 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Screen } from '../../components/layout/Screen';
-import { Row, Stack } from '../../components/layout/Stack';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { SectionHeader } from '../../components/lists/SectionHeader';
 import { IconTile } from '../../components/media/IconTile';
-import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
-import { Text } from '../../components/text/Text';
 import { useAction } from '../../hooks/useAction';
 import { useDocument } from '../../hooks/useFirestore';
 import { useStaffMembers } from '../../hooks/useMemberships';
-import { useResultFeedback } from '../../hooks/useResultFeedback';
+import { useScreenExit } from '../../hooks/useScreenExit';
+import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
 import { MemberRow } from '../members/MemberRow';
 import { useMemberSearch } from '../members/useMemberSearch';
+import { DestructiveButton } from '../shared/DestructiveButton';
+import { DetailHeading } from '../shared/DetailHeading';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryScreen } from '../shared/QueryScreen';
 import { describeTeam } from './TeamCard';
@@ -35,28 +34,19 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
   const { t } = useTranslation();
   const findStaff = useStaffLookup();
   const getCheckBadge = useCheckBadges();
-  const requestConfirmation = useConfirmation();
-  const reportResult = useResultFeedback();
+  const reportSuccess = useSuccessFeedback();
   const deleteTeam = useAction('deleteTeam');
+  const leaveScreen = useScreenExit();
   const query = useDocument('teams', teamId);
   const members = useMemberSearch(useStaffMembers().data, '').filter(({ userId }) =>
     query.data?.memberUserIds.includes(userId),
   );
   const openForm = (): void => navigation.navigate('TeamEdit', { teamId });
 
-  async function confirmDeletion({ name }: Team): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('volunteers.deleteTitle', { name }),
-      message: t('volunteers.teams.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      const result = await deleteTeam.run({ teamId });
-      reportResult(result, t('volunteers.deleted', { name }));
-      if (result.isSuccess && navigation.isFocused()) {
-        navigation.goBack();
-      }
+  async function submitDeletion({ name }: Team): Promise<void> {
+    if ((await deleteTeam.run({ teamId })).isSuccess) {
+      reportSuccess(t('volunteers.deleted', { name }));
+      leaveScreen();
     }
   }
 
@@ -69,17 +59,11 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
           }
         >
           <OfflineBanner />
-          <Row gap={14}>
-            <IconTile icon={Users} size={72} />
-            <Stack gap={0} isFlexible>
-              <Text role="heading" variant="title">
-                {team.name}
-              </Text>
-              <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
-                {describeTeam(t, team, findStaff)}
-              </Text>
-            </Stack>
-          </Row>
+          <DetailHeading
+            leading={<IconTile icon={Users} size={72} />}
+            title={team.name}
+            subtitle={describeTeam(t, team, findStaff)}
+          />
           <SectionHeader title={t('volunteers.tabs.people')} />
           <ListGroup>
             {members.map(member => (
@@ -106,13 +90,16 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
           </ListGroup>
           <SectionHeader title={t('volunteers.teams.upcoming')} />
           <TeamEvents teamId={teamId} />
-          <Button
-            isCompact
-            variant="dangerTinted"
+          <DestructiveButton
             icon={Trash}
             label={t('volunteers.teams.delete')}
-            isBusy={deleteTeam.isRunning}
-            onPress={() => confirmDeletion(team)}
+            confirmation={{
+              title: t('volunteers.deleteTitle', { name: team.name }),
+              message: t('volunteers.teams.deleteMessage'),
+              confirmLabel: t('common.delete'),
+            }}
+            request={deleteTeam}
+            onConfirm={() => submitDeletion(team)}
           />
         </Screen>
       )}

@@ -80,7 +80,7 @@ export function UnavailablePeriodSheet({
         control={control}
         name="toDate"
         label={t('volunteers.away.to')}
-        minimumDate={today}
+        minimumDate={fromDate > today ? fromDate : today}
       />
       <FormTextField
         isOptional

@@ -1,6 +1,7 @@
 import { isDutyFillable } from '@kinlatch/domain/rules/duties';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -12,6 +13,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { QueryView } from '../shared/QueryView';
 import { DutyBoard } from './DutyBoard';
 import { PeopleList } from './PeopleList';
+import { ScrollingSections } from './ScrollingSections';
 import { TeamList } from './TeamList';
 import { useDutyBoard } from './useDutyBoard';
 
@@ -65,16 +67,20 @@ export function VolunteersScreen({ navigation, route }: ScreenProps<'Volunteers'
             page ? (
               <DutyBoard page={page} onSelectEvent={selectEvent} />
             ) : (
-              <EmptyState
-                illustration="calendar"
-                title={t('volunteers.board.noEventsTitle')}
-                message={t('volunteers.board.noEventsMessage')}
-                action={{
-                  icon: Plus,
-                  label: t('volunteers.board.createEvent'),
-                  onPress: () => navigation.navigate('EventEdit'),
-                }}
-              />
+              <ScrollingSections>
+                <View>
+                  <EmptyState
+                    illustration="calendar"
+                    title={t('volunteers.board.noEventsTitle')}
+                    message={t('volunteers.board.noEventsMessage')}
+                    action={{
+                      icon: Plus,
+                      label: t('volunteers.board.createEvent'),
+                      onPress: () => navigation.navigate('EventEdit'),
+                    }}
+                  />
+                </View>
+              </ScrollingSections>
             )
           }
         </QueryView>

@@ -1,6 +1,7 @@
 import type { Guardianship } from '@kinlatch/domain/entities/contacts';
 import { hasJoined } from '@kinlatch/domain/rules/participant-contacts';
 import { guardianSchema } from '@kinlatch/domain/schemas/participants';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -21,6 +22,12 @@ import { RemoveContactButton } from './RemoveContactButton';
 
 const formSchema = z.object({ contact: guardianSchema });
 
+const MEMBER_STATUS_KEYS = {
+  invited: 'members.detail.pendingTitle',
+  active: 'participants.guardians.joined',
+  suspended: 'members.detail.suspendedTitle',
+} as const;
+
 interface GuardianFormProps {
   participantId: string;
   participantName: string;
@@ -36,11 +43,13 @@ export function GuardianForm({
   isOnlyGuardian,
 }: GuardianFormProps): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const reportSuccess = useSuccessFeedback();
   const saveGuardian = useAction('saveGuardian');
   const form = useValidatedForm(formSchema, {
     contact: guardian ?? { ...createContactDraft(), isPrimary: isOnlyGuardian, email: null },
   });
+  const userId = guardian?.userId ?? null;
   const primaryField = useController({ control: form.control, name: 'contact.isPrimary' }).field;
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
@@ -59,17 +68,18 @@ export function GuardianForm({
         request={saveGuardian}
         onSubmit={submitGuardian}
       >
+        {guardian && userId !== null && (
+          <ListGroup>
+            <ListRow
+              leading={<PersonAvatar name={guardian.name} photoId={guardian.photoId} />}
+              title={t(MEMBER_STATUS_KEYS[guardian.memberStatus ?? 'invited'])}
+              subtitle={guardian.email ?? undefined}
+              onPress={() => navigate('MemberDetail', { userId })}
+            />
+          </ListGroup>
+        )}
         {guardian && hasJoined(guardian) ? (
-          <>
-            <ListGroup>
-              <ListRow
-                leading={<PersonAvatar name={guardian.name} photoId={guardian.photoId} />}
-                title={t('participants.guardians.joined')}
-                subtitle={guardian.email ?? undefined}
-              />
-            </ListGroup>
-            <ContactFields kind="guardians" path="contact" />
-          </>
+          <ContactFields kind="guardians" path="contact" />
         ) : (
           <GuardianFields path="contact" />
         )}

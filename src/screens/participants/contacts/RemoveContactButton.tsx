@@ -1,11 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/buttons/Button';
-import { useConfirmation } from '../../../components/sheets/ConfirmationProvider';
 import { useAction } from '../../../hooks/useAction';
 import { useSuccessFeedback } from '../../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../../i18n/use-translation';
-import { ErrorBanner } from '../../shared/ErrorBanner';
+import { DestructiveButton } from '../../shared/DestructiveButton';
 
 interface RemoveContactButtonProps {
   kind: 'guardians' | 'emergency';
@@ -24,7 +22,6 @@ export function RemoveContactButton({
   onRemoved,
 }: RemoveContactButtonProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const reportSuccess = useSuccessFeedback();
   const request = useAction(kind === 'guardians' ? 'removeGuardian' : 'removeEmergencyContact');
 
@@ -35,29 +32,18 @@ export function RemoveContactButton({
     }
   }
 
-  async function confirmRemoval(): Promise<void> {
-    const consequence = t(`participants.${kind}.removeMessage`);
-    const isConfirmed = await requestConfirmation({
-      title: t('participants.contacts.removeTitle', { name }),
-      message: isLast ? `${consequence} ${t('participants.contacts.lastWarning')}` : consequence,
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await removeContact();
-    }
-  }
-
+  const consequence = t(`participants.${kind}.removeMessage`);
   return (
-    <>
-      <ErrorBanner error={request.error} onRetry={removeContact} />
-      <Button
-        label={t(`participants.${kind}.remove`)}
-        icon={Trash}
-        variant="dangerTinted"
-        isBusy={request.isRunning}
-        onPress={confirmRemoval}
-      />
-    </>
+    <DestructiveButton
+      label={t(`participants.${kind}.remove`)}
+      icon={Trash}
+      confirmation={{
+        title: t('participants.contacts.removeTitle', { name }),
+        message: isLast ? `${consequence} ${t('participants.contacts.lastWarning')}` : consequence,
+        confirmLabel: t('common.remove'),
+      }}
+      request={request}
+      onConfirm={removeContact}
+    />
   );
 }

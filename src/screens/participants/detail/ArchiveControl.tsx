@@ -5,13 +5,14 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/lists/Card';
-import { useConfirmation } from '../../../components/sheets/ConfirmationProvider';
 import { Text } from '../../../components/text/Text';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { useSuccessFeedback } from '../../../hooks/useSuccessFeedback';
 import { useTranslation } from '../../../i18n/use-translation';
+import { formatDays } from '../../settings/format-duration';
+import { DestructiveButton } from '../../shared/DestructiveButton';
 import { ErrorBanner } from '../../shared/ErrorBanner';
 
 /** The Archive button of an active participant, or the deletion date and Restore button of an archived one. */
@@ -20,7 +21,6 @@ export function ArchiveControl({ participant }: { participant: Participant }): R
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const { retentionDays } = useSession().organisation.settings;
-  const requestConfirmation = useConfirmation();
   const reportSuccess = useSuccessFeedback();
   const request = useAction(archivedAt === null ? 'archiveParticipant' : 'restoreParticipant');
 
@@ -31,46 +31,37 @@ export function ArchiveControl({ participant }: { participant: Participant }): R
     }
   }
 
-  async function confirmArchiving(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('participants.archive.confirmTitle', { name: firstName }),
-      message: t('participants.archive.confirmMessage', { name: firstName, retentionDays }),
-      confirmLabel: t('participants.archive.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await sendRequest();
-    }
-  }
-
-  return (
-    <>
+  return archivedAt === null ? (
+    <DestructiveButton
+      label={t('participants.archive.action', { name: firstName })}
+      icon={Archive}
+      confirmation={{
+        title: t('participants.archive.confirmTitle', { name: firstName }),
+        message: t('participants.archive.confirmMessage', {
+          name: firstName,
+          duration: formatDays(t, retentionDays),
+        }),
+        confirmLabel: t('participants.archive.confirm'),
+      }}
+      request={request}
+      onConfirm={sendRequest}
+    />
+  ) : (
+    <Card>
+      <Text color="muted">
+        {t('participants.archive.notice', {
+          name: firstName,
+          date: formatInstant(archivedAt + retentionDays * DAY_MS, 'dateWithYear'),
+        })}
+      </Text>
       <ErrorBanner error={request.error} onRetry={sendRequest} />
-      {archivedAt === null ? (
-        <Button
-          label={t('participants.archive.action', { name: firstName })}
-          icon={Archive}
-          variant="dangerTinted"
-          isBusy={request.isRunning}
-          onPress={confirmArchiving}
-        />
-      ) : (
-        <Card>
-          <Text color="muted">
-            {t('participants.archive.notice', {
-              name: firstName,
-              date: formatInstant(archivedAt + retentionDays * DAY_MS, 'dateWithYear'),
-            })}
-          </Text>
-          <Button
-            label={t('participants.archive.restore', { name: firstName })}
-            icon={ArchiveRestore}
-            isCompact
-            isBusy={request.isRunning}
-            onPress={sendRequest}
-          />
-        </Card>
-      )}
-    </>
+      <Button
+        label={t('participants.archive.restore', { name: firstName })}
+        icon={ArchiveRestore}
+        isCompact
+        isBusy={request.isRunning}
+        onPress={sendRequest}
+      />
+    </Card>
   );
 }

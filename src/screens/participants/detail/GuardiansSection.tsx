@@ -13,6 +13,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useSession } from '../../../hooks/useSession';
 import { useTranslation } from '../../../i18n/use-translation';
 import { joinDetails } from '../../../utils/join-details';
+import { getMemberStatusBadge } from '../../members/member-badge';
 import { CallButton } from '../../shared/CallButton';
 import { PersonAvatar } from '../../shared/PersonAvatar';
 import { useRosterContacts } from '../useParticipant';
@@ -45,12 +46,9 @@ export function GuardiansSection({
     if (rosterContacts && isRestricted(rosterContacts, guardian, today)) {
       return { tone: 'danger', label: t('participants.detail.restricted') };
     }
-    if (guardian.memberStatus === 'invited' || guardian.memberStatus === 'suspended') {
-      return { label: t(`participants.guardians.${guardian.memberStatus}`) };
-    }
     return guardian.userId === userId
       ? { tone: 'primary', label: t('participants.guardians.you') }
-      : undefined;
+      : getMemberStatusBadge(t, guardian.memberStatus);
   }
 
   return (

@@ -3,20 +3,15 @@ import { getFullName, type Participant } from '@kinlatch/domain/entities/partici
 import { getCalendarDate } from '@kinlatch/domain/time';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Badge } from '../../../components/feedback/Badge';
-import { Row, Stack } from '../../../components/layout/Stack';
-import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useGroupNameFormatter } from '../../../hooks/useGroups';
 import { useToday } from '../../../hooks/useNow';
 import { useSession } from '../../../hooks/useSession';
 import { useTranslation } from '../../../i18n/use-translation';
 import { joinDetails } from '../../../utils/join-details';
+import { DetailHeading } from '../../shared/DetailHeading';
 import { PersonAvatar } from '../../shared/PersonAvatar';
 import { useParticipantBadges } from '../../shared/useParticipantBadges';
-
-const MAX_DISPLAY_NAME_LENGTH = 15;
 
 interface ParticipantHeroProps {
   participant: Participant;
@@ -40,26 +35,17 @@ export function ParticipantHero({ participant, attendances }: ParticipantHeroPro
   );
 
   return (
-    <Row gap={14} isWrapping>
-      <PersonAvatar name={name} photoId={participant.photoId} size={88} />
-      <Stack gap={2} style={styles.text}>
-        <Text role="heading" variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}>
-          {name}
-        </Text>
-        <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
-          {joinDetails(formatAge(participant.birthDate), formatGroupNames(participant.groupIds))}
-        </Text>
-        {(visitBadge || participant.archived) && (
-          <Row gap={6} isWrapping style={styles.badges}>
-            {visitBadge && <Badge {...visitBadge} />}
-            {participant.archived && (
-              <Badge icon={Archive} label={t('participants.archive.badge')} />
-            )}
-          </Row>
-        )}
-      </Stack>
-    </Row>
+    <DetailHeading
+      leading={<PersonAvatar name={name} photoId={participant.photoId} size={88} />}
+      title={name}
+      subtitle={joinDetails(
+        formatAge(participant.birthDate),
+        formatGroupNames(participant.groupIds),
+      )}
+      badges={[
+        visitBadge,
+        participant.archived && { icon: Archive, label: t('participants.archive.badge') },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({ text: { maxWidth: '100%' }, badges: { marginTop: 4 } });

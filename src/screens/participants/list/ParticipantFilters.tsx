@@ -1,10 +1,9 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { Chip, ChipRow } from '../../../components/inputs/Chip';
-import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useGroups } from '../../../hooks/useGroups';
 import { useTranslation } from '../../../i18n/use-translation';
-import type { RosterFilter, RosterStatus } from './filter-participants';
+import { FilterChip } from '../../reports/FilterChip';
+import { NO_GROUP_ID, type RosterFilter, type RosterStatus } from './filter-participants';
 
 interface ParticipantFiltersProps {
   filter: RosterFilter;
@@ -19,8 +18,6 @@ export function ParticipantFilters({
 }: ParticipantFiltersProps): ReactElement {
   const { t } = useTranslation();
   const groups = useGroups().data ?? [];
-  const [isGroupSheetOpen, setIsGroupSheetOpen] = useState(false);
-  const allGroupsLabel = t('participants.list.allGroups');
   const needsContactsLabel = t('participants.list.needsContacts');
 
   function toggleStatus(status: RosterStatus): void {
@@ -28,41 +25,31 @@ export function ParticipantFilters({
   }
 
   return (
-    <>
-      <ChipRow>
-        <Chip
-          label={groups.find(({ id }) => id === filter.groupId)?.name ?? allGroupsLabel}
-          isSelected={filter.groupId !== null}
-          trailingIcon={ChevronDown}
-          onPress={() => setIsGroupSheetOpen(true)}
-        />
-        <Chip
-          label={
-            needsContactsCount > 0
-              ? `${needsContactsLabel} ${needsContactsCount}`
-              : needsContactsLabel
-          }
-          isSelected={filter.status === 'needsContacts'}
-          onPress={() => toggleStatus('needsContacts')}
-        />
-        <Chip
-          label={t('participants.archive.archived')}
-          isSelected={filter.status === 'archived'}
-          onPress={() => toggleStatus('archived')}
-        />
-      </ChipRow>
-      {isGroupSheetOpen && (
-        <OptionSheet
-          title={t('participants.list.filterByGroup')}
-          options={[
-            { value: null, label: allGroupsLabel },
-            ...groups.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={filter.groupId}
-          onSelect={groupId => onChange({ ...filter, groupId })}
-          onClose={() => setIsGroupSheetOpen(false)}
-        />
-      )}
-    </>
+    <ChipRow>
+      <FilterChip
+        title={t('participants.list.group')}
+        options={[
+          { value: null, label: t('participants.list.allGroups') },
+          ...groups.map(({ id, name }) => ({ value: id, label: name })),
+          { value: NO_GROUP_ID, label: t('participants.list.noGroup') },
+        ]}
+        value={filter.groupId}
+        onChange={groupId => onChange({ ...filter, groupId })}
+      />
+      <Chip
+        label={
+          needsContactsCount > 0
+            ? `${needsContactsLabel} ${needsContactsCount}`
+            : needsContactsLabel
+        }
+        isSelected={filter.status === 'needsContacts'}
+        onPress={() => toggleStatus('needsContacts')}
+      />
+      <Chip
+        label={t('participants.archive.archived')}
+        isSelected={filter.status === 'archived'}
+        onPress={() => toggleStatus('archived')}
+      />
+    </ChipRow>
   );
 }

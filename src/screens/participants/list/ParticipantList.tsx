@@ -1,4 +1,5 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { SearchField } from '../../../components/inputs/SearchField';
 import { VirtualList } from '../../../components/lists/VirtualList';
 import { useGroupNameFormatter, useGroups } from '../../../hooks/useGroups';
@@ -6,7 +7,8 @@ import { useOpenVisits } from '../../../hooks/useOpenVisits';
 import type { Roster } from '../../../hooks/useRoster';
 import { useRosterSearch } from '../../../hooks/useRosterSearch';
 import { useTranslation } from '../../../i18n/use-translation';
-import { DEFAULT_FILTER, filterParticipants } from './filter-participants';
+import type { TabRoutes } from '../../../types/navigation';
+import { DEFAULT_FILTER, filterParticipants, NO_GROUP_ID } from './filter-participants';
 import { NoParticipantMatches } from './NoParticipantMatches';
 import { ParticipantFilters } from './ParticipantFilters';
 import { ParticipantRow } from './ParticipantRow';
@@ -18,8 +20,10 @@ export function ParticipantList({ roster }: { roster: Roster }): ReactElement {
   const openVisits = useOpenVisits();
   const [searchText, setSearchText] = useState('');
   const [{ status, groupId: selectedGroupId }, setFilter] = useState(DEFAULT_FILTER);
+  const { params } = useRoute<RouteProp<TabRoutes, 'ParticipantsTab'>>();
   // The selected group can be deleted while this tab stays mounted.
-  const groupId = useGroups().data?.find(({ id }) => id === selectedGroupId)?.id ?? null;
+  const groupExists = useGroups().data?.some(({ id }) => id === selectedGroupId);
+  const groupId = groupExists || selectedGroupId === NO_GROUP_ID ? selectedGroupId : null;
   const query = useDeferredValue(searchText.trim());
   const searchResults = useRosterSearch(query);
 
@@ -31,6 +35,13 @@ export function ParticipantList({ roster }: { roster: Roster }): ReactElement {
     const filter = { status: 'needsContacts', groupId } as const;
     return new Set(filterParticipants(participants, contactsById, filter).map(({ id }) => id));
   }, [participants, contactsById, groupId]);
+
+  useEffect(() => {
+    if (params) {
+      setSearchText('');
+      setFilter({ ...DEFAULT_FILTER, ...params });
+    }
+  }, [params]);
 
   function resetFilters(): void {
     setSearchText('');

@@ -9,6 +9,9 @@ export interface RosterFilter {
   groupId: string | null;
 }
 
+/** As `groupId`, selects the participants who are in no group. */
+export const NO_GROUP_ID = 'no-group';
+
 export const DEFAULT_FILTER: RosterFilter = { status: 'active', groupId: null };
 
 export function filterParticipants(
@@ -19,7 +22,8 @@ export function filterParticipants(
   return participants.filter(
     ({ id, archived, groupIds }) =>
       archived === (status === 'archived') &&
-      (groupId === null || groupIds.includes(groupId)) &&
+      (groupId === null ||
+        (groupId === NO_GROUP_ID ? groupIds.length === 0 : groupIds.includes(groupId))) &&
       (status !== 'needsContacts' || isMissingContacts(contactsById[id])),
   );
 }
