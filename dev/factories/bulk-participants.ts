@@ -1,8 +1,5 @@
 import { buildParticipant, type Participant } from '@kinlatch/domain/entities/participant';
-import { splitIntoChunks } from '@kinlatch/domain/lists';
 import { type Tenant, writeDocuments } from './organisations';
-
-const CHUNK_SIZE = 500;
 
 /** Stores `count` participants without contact records, each with a different guardian user id. */
 export async function createBulkParticipants(org: Tenant, count: number): Promise<Participant[]> {
@@ -17,8 +14,6 @@ export async function createBulkParticipants(org: Tenant, count: number): Promis
       createdAt: org.dependencies.clock.now(),
     }),
   );
-  for (const chunk of splitIntoChunks(participants, CHUNK_SIZE)) {
-    await writeDocuments(org, 'participants', chunk);
-  }
+  await writeDocuments(org, 'participants', participants);
   return participants;
 }

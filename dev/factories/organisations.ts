@@ -7,6 +7,7 @@ import {
   type Organisation,
 } from '@kinlatch/domain/entities/organisation';
 import { DEFAULT_PREFERENCES } from '@kinlatch/domain/entities/user';
+import { splitIntoChunks } from '@kinlatch/domain/lists';
 import type { OrgContext } from '../../functions/src/actions/context';
 import { getOrCreateUserId } from '../../functions/src/auth/get-or-create-user-id';
 import type { Dependencies } from '../../functions/src/dependencies';
@@ -31,6 +32,8 @@ export interface Tenant {
 export interface TestOrganisation extends Tenant {
   admin: TestMember;
 }
+
+const DOCUMENTS_PER_TRANSACTION = 500;
 
 let phoneCount = 0;
 
@@ -65,14 +68,16 @@ export function listDocuments<Name extends CollectionName>(
   return createReadStore(org.dependencies.firestore, org.orgId).query(name, spec);
 }
 
-export function writeDocuments<Name extends CollectionName>(
+export async function writeDocuments<Name extends CollectionName>(
   org: Tenant,
   name: Name,
   entities: readonly Collections[Name][],
 ): Promise<void> {
-  return runStoreTransaction(org.dependencies.firestore, org.orgId, store =>
-    entities.forEach(entity => store.set(name, entity)),
-  );
+  for (const chunk of splitIntoChunks(entities, DOCUMENTS_PER_TRANSACTION)) {
+    await runStoreTransaction(org.dependencies.firestore, org.orgId, store =>
+      chunk.forEach(entity => store.set(name, entity)),
+    );
+  }
 }
 
 export function runInOrganisation<Result>(
