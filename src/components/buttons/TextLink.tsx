@@ -29,6 +29,7 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: {
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     marginVertical: -12,
     paddingHorizontal: 12,

@@ -23,7 +23,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
         variant="caption"
         weight="semibold"
         color={foreground}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
         {label}

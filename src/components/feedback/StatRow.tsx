@@ -24,7 +24,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
           <Text variant="display" color={color}>
             {value}
           </Text>
-          <Text variant="secondary" color="muted">
+          <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
             {label}
           </Text>
         </View>

@@ -23,6 +23,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={100}
+      maxFontSizeMultiplier={1.5}
       leading={<Icon icon={Search} color="muted" size={20} />}
       trailing={
         props.value !== '' && (

@@ -11,6 +11,8 @@ import { Text } from '../text/Text';
 
 /** Beyond this, single words no longer fit beside an avatar on a 320-point screen. */
 const MAX_ROW_TEXT_SCALE = 1.5;
+/** A longer title takes most of the row, so a wide `trailing` control moves under it. */
+const MAX_SHORT_TITLE_LENGTH = 32;
 
 export interface ListRowProps {
   title: string;
@@ -44,6 +46,11 @@ export function ListRow({
   hasChevron = onPress !== undefined && !trailing && !selection,
   isDisabled,
 }: ListRowProps): ReactElement {
+  const mainStyle = [
+    styles.main,
+    !leading && styles.withoutLeading,
+    title.length > MAX_SHORT_TITLE_LENGTH && styles.withLongTitle,
+  ];
   const content = (
     <>
       {leading}
@@ -87,12 +94,12 @@ export function ListRow({
           label={[title, subtitle, value, badge?.label].filter(Boolean).join(', ')}
           onPress={onPress}
           disabled={isDisabled}
-          style={styles.main}
+          style={mainStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
@@ -117,6 +124,8 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingVertical: 11,
   },
+  withoutLeading: { minWidth: 120 },
+  withLongTitle: { minWidth: '75%' },
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -101,7 +101,7 @@ function SheetPanel({
             <View style={styles.handle} />
             <Row>
               <View style={styles.fill}>
-                <Text role="heading" variant="title" numberOfLines={3}>
+                <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.2}>
                   {title}
                 </Text>
                 {subtitle !== undefined && (
