@@ -87,7 +87,7 @@ describe('the pass', () => {
     expect(phone.isAtFullBrightness).toBe(false);
   });
 
-  it('follows each release, then gives way to the family check-in code', async () => {
+  it('follows each release, and shows no QR code after the last', async () => {
     const { org, parent, volunteer, event, participant, pass } = await createCheckedInFixture();
     const leo = await createParticipant(org, {
       firstName: 'Leo',
@@ -101,6 +101,17 @@ describe('the pass', () => {
     await expectText(/^Picked up 9:20/);
     await expectPass(pass);
     await releaseWithPass(volunteer, pass, [leo]);
+
+    await expectText('Everyone’s been picked up');
+    expect(screen.queryByLabelText(/QR code/)).toBeNull();
+  });
+
+  it('is the family check-in code when opened after the last release', async () => {
+    const { org, parent, volunteer, participant, pass } = await createCheckedInFixture();
+    await releaseWithPass(volunteer, pass, [participant]);
+    await launchApp(parent);
+
+    await pressControl('Pass');
 
     expect(await readQrValue('Check-in QR code')).toBe(
       `kinlatch:family:${org.orgId}:${parent.userId}`,

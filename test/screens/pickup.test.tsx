@@ -1,9 +1,14 @@
+import { randomUUID } from 'node:crypto';
+import { getAttendanceId } from '@kinlatch/domain/entities/attendance';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { readDocument } from '../../dev/factories/organisations';
+import { Image } from 'react-native';
+import { readDocument, writeDocuments } from '../../dev/factories/organisations';
 import { enterWrongPins } from '../../dev/factories/pickup';
-import { createGroup } from '../../dev/factories/roster';
+import { buildRestriction } from '../../dev/factories/restrictions';
+import { buildGuardian, createGroup, createParticipant } from '../../dev/factories/roster';
 import { FakePhone } from '../../dev/stand-ins/fake-phone';
 import { navigationRef } from '../../src/navigation/navigation-ref';
+import { toPhotoUri } from '../../src/services/photos/photo-cache';
 import {
   expectText,
   fillField,
@@ -12,6 +17,8 @@ import {
   pressControl,
   scanText,
 } from '../support/app';
+import { checkIn, createFamilyFixture } from '../support/backend';
+import { fetchPass } from '../support/family';
 import { createPickupFixture, OVERRIDE_REASON } from '../support/pickup';
 import { activateSlider } from '../support/slider';
 
@@ -26,8 +33,8 @@ async function fillOverride() {
   await fillField('Reason', OVERRIDE_REASON);
 }
 
-/** Holds back the response of each verifyPickup request until `deliverResponses` is called. */
-function holdVerifications({ network }) {
+/** Holds back the response of each `action` request until `deliverResponses` is called. */
+function holdResponses({ network }, action) {
   const responses = [];
   let deliverResponses;
   const delivery = new Promise(resolve => (deliverResponses = resolve));
@@ -37,7 +44,7 @@ function holdVerifications({ network }) {
       ...client,
       callFunction(name, data, timeoutMs) {
         const response = client.callFunction(name, data, timeoutMs);
-        if (data.action !== 'verifyPickup') {
+        if (data.action !== action) {
           return response;
         }
         responses.push(delivery.then(() => response));
@@ -68,7 +75,7 @@ describe('the scanner', () => {
     const { volunteer, readCode } = await createPickupFixture();
     const { qrToken } = await readCode('Ana Rivera');
     const phone = new FakePhone();
-    const { responses, deliverResponses } = holdVerifications(phone);
+    const { responses, deliverResponses } = holdResponses(phone, 'verifyPickup');
     await scanText(await openScanner(volunteer, phone), qrToken);
     await pressControl('Enter a PIN instead');
     await waitFor(() => expect(responses).toHaveLength(1));
@@ -219,7 +226,7 @@ describe('an override', () => {
     await waitFor(() => expect(phone.storage.listKeys().join()).toContain('staffMembers'));
     await setOnline(phone, false);
 
-    await pressControl('Release with an override');
+    await pressControl('Ask an administrator to override');
     await pressControl('Call Grace Mensah');
 
     expect(phone.openedUrls).toEqual([`tel:${admin.phone}`]);
@@ -227,7 +234,88 @@ describe('an override', () => {
   });
 });
 
+describe('a verified pass', () => {
+  it('lists the child whose PIN was entered before their siblings', async () => {
+    const { volunteer, ana, mia } = await createPickupFixture();
+    await launchApp(volunteer);
+    await openRoute('PinEntry', { attendanceId: mia.attendanceId });
+
+    await fillField('Pickup PIN', (await fetchPass(ana)).pin);
+
+    const [firstRow] = await screen.findAllByRole('checkbox');
+    expect(firstRow).toHaveAccessibleName(/^Mia Rivera/);
+  });
+
+  it('reports a release that finishes after the volunteer went back', async () => {
+    const { volunteer, readCode } = await createPickupFixture();
+    const phone = new FakePhone();
+    const { deliverResponses } = holdResponses(phone, 'releaseParticipants');
+    await openScanner(volunteer, phone);
+    await scanText(phone, (await readCode('Ana Rivera')).qrToken);
+    await activateSlider(/^Release /);
+    await pressControl('Close');
+
+    deliverResponses();
+
+    await expectText(/can go home/);
+  });
+});
+
+describe('an offline override', () => {
+  it('shows photos that were never displayed while online', async () => {
+    const { org, volunteer, event } = await createFamilyFixture();
+    const photoIds = ['restricted', 'child', 'guardian'];
+    await writeDocuments(
+      org,
+      'photos',
+      photoIds.map(id => ({ id, orgId: org.orgId, jpegBase64: id })),
+    );
+    const participant = await createParticipant(org, {
+      photoId: 'child',
+      guardians: [buildGuardian(null, { photoId: 'guardian' })],
+      restrictions: [buildRestriction({ photoId: 'restricted' })],
+    });
+    await checkIn(volunteer, event, [participant]);
+    const phone = await launchApp(org.admin);
+    await waitFor(() => expect(phone.storage.listKeys().join()).toContain('photo/guardian'));
+    await setOnline(phone, false);
+
+    await openRoute('Override', { attendanceId: getAttendanceId(event.id, participant.id) });
+
+    await waitFor(() =>
+      expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)).toEqual(
+        expect.arrayContaining(photoIds.map(toPhotoUri)),
+      ),
+    );
+  });
+});
+
 describe('a pickup alert', () => {
+  it('leads from Home to the approval of an override request, and then disappears', async () => {
+    const { admin, volunteer, overrideInput } = await createPickupFixture();
+    await volunteer.call('requestOverride', { ...overrideInput, id: randomUUID() });
+    await launchApp(admin);
+
+    await pressControl(/^Override request, Mia Rivera/);
+    await activateSlider('Approve and release Mia');
+    await pressControl('Done');
+
+    await expectText('Left with Tom Okafor');
+    await waitFor(() => expect(screen.queryByText('Override request')).toBeNull());
+  });
+
+  it('leads from Home to a locked pass, whose banner goes once a guardian renews it', async () => {
+    const { admin, volunteer, ana, event, mia } = await createPickupFixture();
+    await enterWrongPins(volunteer, event.id, mia.id);
+    await launchApp(admin);
+    await pressControl(/^Locked pickup pass, Mia Rivera/);
+    await expectText('Pass locked');
+
+    await ana.call('regeneratePickupCodes', { attendanceId: mia.attendanceId });
+
+    await waitFor(() => expect(screen.queryByText('Pass locked')).toBeNull());
+  });
+
   it('offers to call the guardians who are not restricted', async () => {
     const { volunteer, event, saveRestriction, mia } = await createPickupFixture();
     await saveRestriction();

@@ -55,6 +55,18 @@ describe('the room list', () => {
     ]);
   });
 
+  it('leads from a child to the entry of their PIN', async () => {
+    const fixture = await createFamilyFixture();
+    await checkIn(fixture.volunteer, fixture.event, [fixture.participant]);
+    await openEventRoute('RoomList', fixture);
+
+    await pressControl(/^Mia Rivera, /);
+    await pressControl('Start pickup');
+    await pressControl('Enter PIN');
+
+    expect(await screen.findByLabelText('Pickup PIN')).toBeOnTheScreen();
+  });
+
   it('reads the attendance of a past event from the server', async () => {
     const fixture = await createFamilyFixture();
     await checkIn(fixture.volunteer, fixture.event, [fixture.participant]);

@@ -2,7 +2,6 @@ import { sortByKey } from '@kinlatch/domain/lists';
 import { useIsFocused } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UserLock from 'lucide-react-native/icons/user-lock';
@@ -64,7 +63,6 @@ export function OrgPickerScreen({ navigation }: ScreenProps<'OrgPicker'>): React
       footer={
         <Button
           variant="tinted"
-          icon={Plus}
           label={t('account.picker.create')}
           onPress={() => navigation.navigate('CreateOrganisation')}
         />

@@ -4,6 +4,7 @@ import type { RosterEntry } from '@kinlatch/domain/rules/station';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
@@ -55,6 +56,11 @@ export function ChildSheet({ eventId, entry, onClose }: ChildSheetProps): ReactE
       label: t('checkIn.fixes.openProfile'),
       icon: UserRound,
       onPress: () => navigation.navigate('ParticipantDetail', { participantId: participant.id }),
+    },
+    visit !== undefined && {
+      label: t('checkIn.child.startPickup'),
+      icon: ShieldCheck,
+      onPress: () => navigation.navigate('PickupAlert', { attendanceId: visit.id }),
     },
     visit !== undefined &&
       hasUnjoinedGuardian &&

@@ -1,49 +1,21 @@
 import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
 import { listCallOrder } from '@kinlatch/domain/rules/room';
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/buttons/IconButton';
 import { ListGroup } from '../../components/lists/ListGroup';
-import { ListRow } from '../../components/lists/ListRow';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useNow';
-import { usePhoneLinks } from '../../hooks/usePhoneLinks';
-import { useTranslation } from '../../i18n/use-translation';
-import { joinDetails } from '../../utils/join-details';
-import { CallButton } from '../shared/CallButton';
+import { ContactRow } from '../shared/ContactRow';
 
 interface ContactListProps {
   contacts: ParticipantContacts | undefined;
-  /** Adds a Text button that starts with this message. */
-  textBody?: string;
+  messageBody?: string;
 }
 
-export function ContactList({ contacts, textBody }: ContactListProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatPhone } = useFormatters();
-  const { composeText } = usePhoneLinks();
-  const today = useToday();
+/** A participant's guardians and emergency contacts, in the order to call them. */
+export function ContactList({ contacts, messageBody }: ContactListProps): ReactElement {
   return (
     <ListGroup>
-      {listCallOrder(contacts, today).map(({ id, name, phone, relation }) => (
-        <ListRow
-          key={id}
-          title={name}
-          subtitle={joinDetails(relation, textBody === undefined && formatPhone(phone))}
-          trailing={
-            <>
-              {textBody !== undefined && (
-                <IconButton
-                  icon={MessageSquare}
-                  variant="tinted"
-                  label={t('checkIn.child.textPerson', { name })}
-                  onPress={() => composeText(phone, textBody)}
-                />
-              )}
-              <CallButton name={name} phone={phone} />
-            </>
-          }
-        />
+      {listCallOrder(contacts, useToday()).map(contact => (
+        <ContactRow key={contact.id} contact={contact} messageBody={messageBody} />
       ))}
     </ListGroup>
   );

@@ -110,7 +110,7 @@ export function GuardianRequestSheet({
         ))}
       </Row>
       <Banner tone="neutral" icon={MessageCircle} message={textBody} />
-      <ContactList contacts={entry.contacts} textBody={textBody} />
+      <ContactList contacts={entry.contacts} messageBody={textBody} />
     </Sheet>
   );
 }

@@ -5,13 +5,11 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { ListGroup } from '../../components/lists/ListGroup';
-import { ListRow } from '../../components/lists/ListRow';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Text } from '../../components/text/Text';
 import { useStaffMembers } from '../../hooks/useMemberships';
 import { useTranslation } from '../../i18n/use-translation';
-import { CallButton } from '../shared/CallButton';
-import { PersonAvatar } from '../shared/PersonAvatar';
+import { ContactRow } from '../shared/ContactRow';
 
 interface ReferralSheetProps {
   /** The server tells only an administrator what matched. */
@@ -61,13 +59,10 @@ export function ReferralSheet({ match, onClose }: ReferralSheetProps): ReactElem
     <Sheet title={t('checkIn.firstVisit.referral.title')} onClose={onClose} footer={backButton}>
       <Text color="muted">{t('checkIn.firstVisit.referral.message')}</Text>
       <ListGroup>
-        {administrators.map(({ id, displayName, phone, photoId }) => (
-          <ListRow
-            key={id}
-            title={displayName}
-            subtitle={t('common.roles.admin')}
-            leading={<PersonAvatar name={displayName} photoId={photoId} />}
-            trailing={phone !== null && <CallButton name={displayName} phone={phone} />}
+        {administrators.map(member => (
+          <ContactRow
+            key={member.id}
+            contact={{ ...member, name: member.displayName, relation: t('common.roles.admin') }}
           />
         ))}
       </ListGroup>

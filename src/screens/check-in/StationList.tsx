@@ -11,11 +11,11 @@ import { useGroupNameFormatter } from '../../hooks/useGroups';
 import { useToday } from '../../hooks/useNow';
 import type { Roster } from '../../hooks/useRoster';
 import { useTranslation } from '../../i18n/use-translation';
+import { GroupChips } from '../shared/GroupChips';
 import { CheckInSheet } from './CheckInSheet';
 import { ChildSheet } from './ChildSheet';
 import { DeskPassBanner } from './DeskPassBanner';
 import { FamilyCard } from './FamilyCard';
-import { GroupChips } from './GroupChips';
 import { StationSearchField } from './StationSearchField';
 import { useEventRoster } from './useEventRoster';
 import { useFamilies } from './useFamilies';
@@ -107,7 +107,10 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
             isCompact
             icon={UserPlus}
             label={t('checkIn.firstVisit.link')}
-            onPress={onFirstVisit}
+            onPress={() => {
+              flow.changeQuery('');
+              onFirstVisit();
+            }}
           />
         }
       />

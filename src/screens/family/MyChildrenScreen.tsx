@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Touchable } from '../../components/buttons/Touchable';
 import { Screen } from '../../components/layout/Screen';
 import { useFamily, useIsCollector } from '../../hooks/useFamily';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,8 +7,9 @@ import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
 import { InboxButton } from '../inbox/InboxButton';
+import { UrgentMessageBanner } from '../inbox/UrgentMessageBanner';
 import { OfflineBanner } from '../shared/OfflineBanner';
-import { PersonAvatar } from '../shared/PersonAvatar';
+import { ProfileButton } from '../shared/ProfileButton';
 import { QueryView } from '../shared/QueryView';
 import { FamilyOverviewView } from './FamilyOverviewView';
 import { MyChildrenSkeleton } from './MyChildrenSkeleton';
@@ -18,13 +17,12 @@ import { NoChildren } from './NoChildren';
 
 export function MyChildrenScreen(): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const { organisation, membership } = useSession();
   const { formatDate } = useFormatters();
   const familyQuery = useFamily();
   const isCollector = useIsCollector();
   const today = useToday();
-  const { role, displayName, photoId } = membership;
+  const { role } = membership;
 
   return (
     <Screen
@@ -33,14 +31,11 @@ export function MyChildrenScreen(): ReactElement {
       headerRight={
         <>
           {role === 'pickup_contact' && <InboxButton />}
-          {role === 'parent' && (
-            <Touchable label={t('family.profile')} hitSlop={2} onPress={() => navigate('Profile')}>
-              <PersonAvatar name={displayName} photoId={photoId} />
-            </Touchable>
-          )}
+          {role === 'parent' && <ProfileButton />}
         </>
       }
     >
+      <UrgentMessageBanner />
       {familyQuery.data && <OfflineBanner message={t('family.offline')} />}
       {isCollector ? (
         <QueryView query={familyQuery} skeleton={<MyChildrenSkeleton />}>

@@ -1,10 +1,11 @@
 import { getCurrentVisit, getPassState } from '@kinlatch/domain/rules/passes';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { Card } from '../../components/lists/Card';
+import { ListGroup } from '../../components/lists/ListGroup';
 import { useFamily } from '../../hooks/useFamily';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
@@ -16,6 +17,7 @@ import { IconNote } from './IconNote';
 import { PassFrame } from './PassFrame';
 import { PassMenu } from './PassMenu';
 import { PassTicket } from './PassTicket';
+import { TicketChildRow } from './TicketChildRow';
 import { TicketSkeleton } from './TicketSkeleton';
 
 export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactElement {
@@ -28,6 +30,15 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
   const pass = showsCheckInCode ? undefined : (passes.find(({ id }) => id === passId) ?? passes[0]);
   const ownChildren = children.filter(({ isGuardian }) => isGuardian);
   const isParent = ownChildren.length > 0;
+  const collectedChildren = children.filter(child => getCurrentVisit(child)?.checkedOutAt);
+  const hasPickups = collectedChildren.length > 0;
+
+  // After a release the phone is still in front of the scanner, which would read a check-in code.
+  const [hasShownPass, setHasShownPass] = useState(false);
+  if (pass && !hasShownPass) {
+    setHasShownPass(true);
+  }
+  const isJustReleased = hasShownPass && hasPickups && !showsCheckInCode;
 
   if (pass) {
     const isActive = getPassState(pass, now) === 'active';
@@ -55,7 +66,7 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
     );
   }
 
-  if (isParent) {
+  if (isParent && !isJustReleased) {
     return (
       <PassFrame title={t('family.code.title')} showsQrCode>
         <CheckInTicket ownChildren={ownChildren} />
@@ -70,7 +81,6 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
     );
   }
 
-  const hasPickups = children.some(child => getCurrentVisit(child)?.checkedOutAt);
   return (
     <PassFrame title={t('family.pass.title')} showsQrCode={false}>
       <Card>
@@ -79,11 +89,18 @@ export function PassScreen({ navigation, route }: ScreenProps<'Pass'>): ReactEle
             <EmptyState
               illustration="shield"
               title={t(hasPickups ? 'family.pass.allCollectedTitle' : 'family.pass.noneTitle')}
-              message={t('family.pass.noneMessage')}
+              message={t(
+                hasPickups ? 'family.pass.allCollectedMessage' : 'family.pass.noneMessage',
+              )}
             />
           )}
         </QueryView>
       </Card>
+      <ListGroup>
+        {collectedChildren.map(child => (
+          <TicketChildRow key={child.id} child={child} visit={getCurrentVisit(child)} />
+        ))}
+      </ListGroup>
     </PassFrame>
   );
 }

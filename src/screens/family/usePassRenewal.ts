@@ -1,11 +1,9 @@
 import type { PickupPass } from '@kinlatch/domain/entities/family';
 import { findRenewableAttendanceId } from '@kinlatch/domain/rules/passes';
 import { useState } from 'react';
-import { useToast } from '../../components/feedback/ToastProvider';
 import { useAction } from '../../hooks/useAction';
 import { useFamily } from '../../hooks/useFamily';
-import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
-import { getErrorText } from '../../i18n/error-text';
+import { useResultFeedback } from '../../hooks/useResultFeedback';
 import { useTranslation } from '../../i18n/use-translation';
 
 interface PassRenewal {
@@ -14,15 +12,14 @@ interface PassRenewal {
   isRenewing: boolean;
 }
 
-export function usePassRenewal(pass: PickupPass | undefined): PassRenewal {
+export function usePassRenewal(pass: PickupPass): PassRenewal {
   const { t } = useTranslation();
-  const showSuccess = useSuccessFeedback();
-  const showToast = useToast();
+  const reportResult = useResultFeedback();
   const children = useFamily().data?.children ?? [];
   const regeneration = useAction('regeneratePickupCodes');
   const [replacedToken, setReplacedToken] = useState<string | null>(null);
-  const attendanceId = pass && findRenewableAttendanceId(pass, children);
-  if (!pass || attendanceId === undefined) {
+  const attendanceId = findRenewableAttendanceId(pass, children);
+  if (attendanceId === undefined) {
     return { renewPass: undefined, isRenewing: false };
   }
 
@@ -31,10 +28,8 @@ export function usePassRenewal(pass: PickupPass | undefined): PassRenewal {
       const result = await regeneration.run({ attendanceId });
       if (result.isSuccess) {
         setReplacedToken(pass.qrToken);
-        showSuccess(t('family.pass.renewed'));
-      } else {
-        showToast({ message: getErrorText(t, result.error), isError: true });
       }
+      reportResult(result, t('family.pass.renewed'));
     },
     // Stays busy until the new pass has loaded, since a second tap would use another of the hour's renewals.
     isRenewing: regeneration.isRunning || replacedToken === pass.qrToken,

@@ -7,6 +7,7 @@ import { useRoster } from '../../hooks/useRoster';
 import { useSession } from '../../hooks/useSession';
 import { QueueBanner } from '../check-in/QueueBanner';
 import { NotificationPermissionBanner } from '../inbox/NotificationPermissionBanner';
+import { UrgentMessageBanner } from '../inbox/UrgentMessageBanner';
 import { AttendanceTrend } from '../reports/AttendanceTrend';
 import { QueryView } from '../shared/QueryView';
 import { DutyReminders } from '../volunteers/DutyReminders';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen header={<HomeTitleBar />}>
+      <UrgentMessageBanner />
       <QueueBanner />
       <QueryView query={query} skeleton={<HomeSkeleton />}>
         {({ roster: { participants, participantsById }, events }) => {

@@ -1,7 +1,7 @@
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Stack } from '../../components/layout/Stack';
 import { Card } from '../../components/lists/Card';
@@ -54,7 +54,9 @@ export function TodayEventCard({
             label={t('home.today.roomList', { ...counts })}
             onPress={() => navigate('RoomList', { eventId: event.id })}
           >
-            <LiveCounts {...counts} />
+            <View aria-hidden>
+              <LiveCounts {...counts} />
+            </View>
           </Touchable>
           <StationButtons eventId={event.id} canCheckIn={canCheckIn} />
         </Stack>

@@ -1,5 +1,5 @@
 import { getNotificationText, type UserNotification } from '@kinlatch/domain/entities/notification';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -62,8 +62,8 @@ export function AnnouncementCard({
           />
           <Button
             label={t('inbox.announcement.text')}
-            accessibilityLabel={t('inbox.announcement.textPerson', { name })}
-            icon={MessageCircle}
+            accessibilityLabel={t('common.textPerson', { name })}
+            icon={MessageSquare}
             variant="tinted"
             isFlexible
             onPress={() => composeText(phone, '')}

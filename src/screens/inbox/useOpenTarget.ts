@@ -1,6 +1,8 @@
+import { getPassState } from '@kinlatch/domain/rules/passes';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { useCurrentEvents } from '../../hooks/useCurrentEvents';
+import { useFamily } from '../../hooks/useFamily';
 import { useOwnChildren } from '../../hooks/useOwnChildren';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
@@ -21,13 +23,24 @@ export function useOpenTarget(): (target: NotificationTarget) => Promise<void> {
   const { firestore } = services.firebase;
   const { orgId, isStaff, membership } = useSession();
   const ownChildren = useOwnChildren().data;
+  const passes = useFamily().data?.passes ?? [];
   const currentEvents = useCurrentEvents().data;
 
   function openChildrenTab(): void {
     navigation.navigate('Tabs', { screen: 'ChildrenTab' }, { pop: true });
   }
 
+  /** A locked or expired pass takes precedence over the profile, since that is where it is renewed. */
   function openParticipant(participantId: string): void {
+    const unusablePass = passes.find(
+      pass =>
+        pass.children.some(({ id }) => id === participantId) &&
+        getPassState(pass, getCorrectedTime(services)) !== 'active',
+    );
+    if (unusablePass) {
+      return navigation.navigate('Pass', { passId: unusablePass.id });
+    }
+
     const isGuardian =
       ownChildren?.some(({ id }) => id === participantId) ?? membership.role === 'parent';
     return isStaff || isGuardian

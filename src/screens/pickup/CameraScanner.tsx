@@ -20,6 +20,7 @@ import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../i18n/use-translation';
 import { useTheme } from '../../themes/theme';
 import { CameraShade } from './CameraShade';
+import { useOverrideLabel } from './useOverrideLabel';
 import { useScanHandler } from './useScanHandler';
 import { Viewfinder } from './Viewfinder';
 
@@ -28,6 +29,7 @@ export function CameraScanner({ onUnavailable }: { onUnavailable: () => void }):
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const overrideLabel = useOverrideLabel();
   const { ScannerView } = useServices().scanner;
   const isFocused = useIsFocused();
   const isActive = useIsAppActive() && isFocused;
@@ -71,7 +73,7 @@ export function CameraScanner({ onUnavailable }: { onUnavailable: () => void }):
         <Button
           variant="overlay"
           icon={isOnline ? Keyboard : Signature}
-          label={t(isOnline ? 'pickup.scanner.enterPin' : 'pickup.override.open')}
+          label={isOnline ? t('pickup.scanner.enterPin') : overrideLabel}
           onPress={() => navigation.navigate('PickupSearch')}
         />
       }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { SectionHeader } from '../../components/lists/SectionHeader';
-import { type Contact, ContactRow } from './ContactRow';
+import { type Contact, ContactRow } from '../shared/ContactRow';
 
 interface ContactSectionProps {
   title: string;

@@ -2,7 +2,6 @@ import { getFullName } from '@kinlatch/domain/entities/participant';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Chip, ChipRow } from '../../components/inputs/Chip';
 import { SearchField } from '../../components/inputs/SearchField';
 import { ListRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
@@ -12,6 +11,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRoster } from '../../hooks/useRoster';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
+import { GroupChips } from '../shared/GroupChips';
 import { PersonAvatar } from '../shared/PersonAvatar';
 import { QueryView } from '../shared/QueryView';
 import { ConnectBanner } from './ConnectBanner';
@@ -67,16 +67,7 @@ export function ParticipantChooser({ notice }: { notice?: ReactNode }): ReactEle
         onChangeText={setSearchText}
       />
       {!isSearching && groups.length > 1 && (
-        <ChipRow>
-          {[{ id: null, name: t('common.all') }, ...groups].map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              isSelected={id === groupId}
-              onPress={() => setGroupId(id)}
-            />
-          ))}
-        </ChipRow>
+        <GroupChips groups={groups} groupId={groupId} onChange={setGroupId} />
       )}
       <QueryView query={rosterQuery}>
         {() => (

@@ -22,6 +22,7 @@ import { ContactSection } from './ContactSection';
 import { PendingRequestBanner } from './PendingRequestBanner';
 import { PickupAlertBanners } from './PickupAlertBanners';
 import { SubjectRestrictions } from './SubjectRestrictions';
+import { useOverrideLabel } from './useOverrideLabel';
 import type { PickupSubject } from './usePickupSubject';
 
 interface PickupAlertStepsProps {
@@ -34,6 +35,7 @@ export function PickupAlertSteps({ attendance, subject }: PickupAlertStepsProps)
   const { participant, contacts } = subject;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const overrideLabel = useOverrideLabel();
   const { isAdmin, organisation } = useSession();
   const today = useToday();
   const params = { attendanceId: attendance.id };
@@ -76,7 +78,7 @@ export function PickupAlertSteps({ attendance, subject }: PickupAlertStepsProps)
         )}
         <ListRow
           leading={<IconTile icon={Signature} />}
-          title={t(isAdmin ? 'pickup.override.open' : 'pickup.override.ask')}
+          title={overrideLabel}
           subtitle={t('pickup.alert.overrideHint')}
           onPress={() => navigation.navigate('Override', params)}
         />

@@ -1,5 +1,6 @@
 import { isPickupRefusal } from '@kinlatch/domain/contracts/pickup-verification';
 import { getFullName } from '@kinlatch/domain/entities/participant';
+import { sortByKey } from '@kinlatch/domain/lists';
 import { listPreselectedIds } from '@kinlatch/domain/rules/pickup-codes';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ShieldX from 'lucide-react-native/icons/shield-x';
@@ -17,6 +18,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { useResultFeedback } from '../../hooks/useResultFeedback';
 import { useTranslation } from '../../i18n/use-translation';
 import type { ScreenProps } from '../../types/navigation';
 import { toggleItem } from '../../utils/toggle-item';
@@ -42,9 +44,13 @@ export function PickupVerifyScreen({
   const isOnline = useIsOnline();
   const photoUri = usePhotoUri(collector.photoId);
   const release = useAction('releaseParticipants');
+  const reportResult = useResultFeedback();
   const [groupId] = useGroupFilter();
-  const [selectedIds, setSelectedIds] = useState(() =>
-    listPreselectedIds(participants, credential, groupId),
+  const preselectedIds = listPreselectedIds(participants, credential, groupId);
+  const [selectedIds, setSelectedIds] = useState(preselectedIds);
+  // Preselected participants come first, so that their photos are in view without scrolling.
+  const rows = sortByKey(participants, ({ attendanceId }) =>
+    preselectedIds.includes(attendanceId) ? 0 : 1,
   );
   const selected = participants.filter(({ attendanceId }) => selectedIds.includes(attendanceId));
   const names = formatList(selected.map(({ firstName }) => firstName));
@@ -65,9 +71,8 @@ export function PickupVerifyScreen({
     const attendanceIds = selected.map(({ attendanceId }) => attendanceId);
     const result = await release.run({ credential, attendanceIds });
     if (!navigation.isFocused()) {
-      return;
-    }
-    if (result.isSuccess) {
+      reportResult(result, t('pickup.complete.title', { names, count: selected.length }));
+    } else if (result.isSuccess) {
       navigation.replace('PickupComplete', {
         outcome: 'released',
         collectorName: collector.name,
@@ -118,7 +123,7 @@ export function PickupVerifyScreen({
       <CollectorCard collector={collector} photoUri={photoUri} isCompact={rowCount > 2} />
       <SectionHeader title={t('pickup.verify.collecting')} />
       <ListGroup>
-        {participants.map(participant => (
+        {rows.map(participant => (
           <ListRow
             key={participant.attendanceId}
             leading={

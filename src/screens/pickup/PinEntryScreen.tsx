@@ -24,6 +24,7 @@ import { PersonAvatar } from '../shared/PersonAvatar';
 import { QueryView } from '../shared/QueryView';
 import { ConnectBanner } from './ConnectBanner';
 import { useIsShortWindow } from './useIsShortWindow';
+import { useOverrideLabel } from './useOverrideLabel';
 import { usePickupSubject } from './usePickupSubject';
 
 function isWrongPin(error: RequestError): boolean {
@@ -36,6 +37,7 @@ export function PinEntryScreen({ navigation, route }: ScreenProps<'PinEntry'>): 
   const { colors } = useTheme();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
+  const overrideLabel = useOverrideLabel();
   const photoSize = useIsShortWindow() ? 64 : 104;
   const subjectQuery = usePickupSubject(parseAttendanceId(attendanceId).participantId);
   const { run: verifyPickup, isRunning, error } = useAction('verifyPickup');
@@ -124,7 +126,7 @@ export function PinEntryScreen({ navigation, route }: ScreenProps<'PinEntry'>): 
             ) : (
               <>
                 <ConnectBanner message={t('pickup.pin.offline')} />
-                <Button icon={Signature} label={t('pickup.override.open')} onPress={openOverride} />
+                <Button icon={Signature} label={overrideLabel} onPress={openOverride} />
               </>
             )}
           </>

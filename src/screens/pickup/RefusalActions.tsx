@@ -10,7 +10,8 @@ import { useLocalAttendances } from '../../hooks/useLocalAttendances';
 import { useToday } from '../../hooks/useNow';
 import { useSession } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/use-translation';
-import { ContactRow } from './ContactRow';
+import { ContactRow } from '../shared/ContactRow';
+import { useOverrideLabel } from './useOverrideLabel';
 import { usePickupExit } from './usePickupExit';
 import { usePickupSubject } from './usePickupSubject';
 
@@ -19,6 +20,7 @@ export function RefusalActions({ refusal }: { refusal: PickupRefusal }): ReactEl
   const { participants, reasonCode } = refusal;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const overrideLabel = useOverrideLabel();
   const { isAdmin } = useSession();
   const today = useToday();
   const { returnsToScanner, exitPickup } = usePickupExit();
@@ -63,7 +65,7 @@ export function RefusalActions({ refusal }: { refusal: PickupRefusal }): ReactEl
       {firstPresent && (
         <Button
           variant="neutral"
-          label={t(isAdmin ? 'pickup.override.open' : 'pickup.override.ask')}
+          label={overrideLabel}
           onPress={() =>
             present.length > 1 ? setIsChoosing(true) : openOverride(firstPresent.attendanceId)
           }

@@ -7,7 +7,6 @@ import { listRestrictedCollectors } from '@kinlatch/domain/rules/restrictions';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/feedback/Banner';
 import { useConfirmation } from '../../components/sheets/ConfirmationProvider';
 import { useAction } from '../../hooks/useAction';
@@ -18,7 +17,7 @@ import { useSuccessFeedback } from '../../hooks/useSuccessFeedback';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useTranslation } from '../../i18n/use-translation';
 import { generateId } from '../../utils/generate-id';
-import { ErrorBanner } from '../shared/ErrorBanner';
+import { DestructiveButton } from '../shared/DestructiveButton';
 import { FormScreen } from '../shared/FormScreen';
 import { RestrictionFields } from './RestrictionFields';
 import type { PickupSubject } from './usePickupSubject';
@@ -74,14 +73,8 @@ export function RestrictionForm({
     }
   });
 
-  async function removeRestriction({ id, name }: PickupRestriction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('pickup.restrictions.remove.title'),
-      message: t('pickup.restrictions.remove.message', { name, firstName: participant.firstName }),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await removal.run({ id, participantId: participant.id })).isSuccess) {
+  async function removeRestriction(id: string): Promise<void> {
+    if ((await removal.run({ id, participantId: participant.id })).isSuccess) {
       showSuccess(t('pickup.restrictions.removed'));
       leaveScreen();
     }
@@ -106,16 +99,20 @@ export function RestrictionForm({
         siblings={restriction ? [] : siblings}
       />
       {restriction && (
-        <>
-          <ErrorBanner error={removal.error} onRetry={() => removeRestriction(restriction)} />
-          <Button
-            variant="dangerTinted"
-            icon={Trash}
-            label={t('pickup.restrictions.remove.label')}
-            isBusy={removal.isRunning}
-            onPress={() => removeRestriction(restriction)}
-          />
-        </>
+        <DestructiveButton
+          icon={Trash}
+          label={t('pickup.restrictions.remove.label')}
+          confirmation={{
+            title: t('pickup.restrictions.remove.title'),
+            message: t('pickup.restrictions.remove.message', {
+              name: restriction.name,
+              firstName: participant.firstName,
+            }),
+            confirmLabel: t('common.remove'),
+          }}
+          request={removal}
+          onConfirm={() => removeRestriction(restriction.id)}
+        />
       )}
     </FormScreen>
   );

@@ -6,8 +6,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { usePhoneLinks } from '../../hooks/usePhoneLinks';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
-import { CallButton } from '../shared/CallButton';
-import { PersonAvatar } from '../shared/PersonAvatar';
+import { CallButton } from './CallButton';
+import { PersonAvatar } from './PersonAvatar';
 
 /** On a narrower window, or with larger text, a name does not fit between an avatar and two buttons. */
 const MIN_FULL_ROW_WIDTH = 360;
@@ -48,7 +48,8 @@ export function ContactRow({ contact, messageBody }: ContactRowProps): ReactElem
             {messageBody !== undefined && (
               <IconButton
                 icon={MessageSquare}
-                label={t('pickup.contacts.text', { name })}
+                variant="tinted"
+                label={t('common.textPerson', { name })}
                 onPress={() => composeText(phone, messageBody)}
               />
             )}
