@@ -15,9 +15,9 @@ import { runCommand } from '../stack/processes';
 import type { ScenarioTable } from './scenario';
 import { ScreenshotSession, type VariantName, VARIANTS } from './screenshot-session';
 
-/** Console errors that the browser causes, not the app. */
+/** Console errors that the browser or a scenario causes, not the app. */
 const IGNORED_CONSOLE_ERRORS =
-  /BackHandler is not supported|Failed to load resource|non-boolean attribute/;
+  /BackHandler is not supported|Failed to load resource|non-boolean attribute|simulated crash/;
 
 const { values: flags, positionals: filters } = parseArgs({
   allowPositionals: true,

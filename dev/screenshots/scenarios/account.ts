@@ -1,3 +1,5 @@
+import { HAS_SEEN_ONBOARDING_KEY } from '../../../src/services/storage/device-keys';
+import { DEVICE_SCOPE, getStoragePath } from '../../../src/services/storage/stored-values';
 import { createUser } from '../../factories/organisations';
 import type { ScenarioTable } from '../scenario';
 
@@ -30,6 +32,30 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('org-picker-menu');
     await app.pressControl('Sign out');
     await app.captureScreen('sign-out');
+  },
+
+  async firstSession(app, { church }) {
+    await app.launchApp(church.admin, { orgId: null });
+    await app.waitForText('Hillside Kids');
+    // Holds back the membership's download.
+    await app.page.route(/Listen\/channel/, route =>
+      route.request().postData()?.includes('memberships') ? undefined : route.continue(),
+    );
+    await app.pressControl(/^Hillside Kids/);
+    await app.captureScreen('session-loading', { isBusy: true });
+    await app.setOnline(false);
+    await app.captureScreen('session-offline');
+    await app.page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
+  async renderError(app, { church }) {
+    await app.launchApp(church.volunteer);
+    // Invalid JSON makes the navigator throw while it renders.
+    await app.page.evaluate(
+      path => window.kinlatchPreview.phone.storage.setString(path, 'simulated crash'),
+      getStoragePath(DEVICE_SCOPE, HAS_SEEN_ONBOARDING_KEY),
+    );
+    await app.captureScreen('crash');
   },
 
   async moreMenu(app, { church, daycare }) {

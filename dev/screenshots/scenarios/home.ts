@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Participant } from '@kinlatch/domain/entities/participant';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@kinlatch/domain/time';
 import { createMember, createOrganisation } from '../../factories/organisations';
+import { enterWrongPins } from '../../factories/pickup';
 import { createEvent, createGroup, createParticipant } from '../../factories/roster';
 import type { DemoChurch } from '../../seed/seed-church';
 import type { ScenarioTable } from '../scenario';
@@ -54,6 +56,26 @@ export const scenarios: ScenarioTable = {
     await app.launchApp(church.admin);
     await app.captureScreen('loading', { isBusy: true });
     await app.page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
+  async pickupAlerts(app, { church }) {
+    const { admin, volunteer, openEvent, mia, leo } = church;
+    const eventId = openEvent.id;
+    const override = { eventId, collectorName: 'Tom Okafor', reason: 'Ana called to confirm.' };
+    await volunteer.call('checkInParticipants', { eventId, participantIds: [leo.id] });
+    await enterWrongPins(volunteer, eventId, leo.id);
+    await volunteer.call('checkInParticipants', { eventId, participantIds: [mia.id] });
+    await volunteer.call('requestOverride', {
+      ...override,
+      id: randomUUID(),
+      participantId: mia.id,
+    });
+    await app.launchApp(admin);
+    await app.waitForText('Override request');
+    await app.captureScreen('alerts-pickup');
+    for (const { id } of [mia, leo]) {
+      await admin.call('overrideRelease', { ...override, participantId: id });
+    }
   },
 
   async openAlerts(app, { church }) {
