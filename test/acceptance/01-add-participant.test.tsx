@@ -8,8 +8,8 @@ async function addGroup() {
   await pressControl('Groups');
   await pressControl('New group');
   await fillField('Name', 'Explorers');
-  await fillField('Youngest age', '3');
-  await fillField('Oldest age', '5');
+  await fillField('From age', '3');
+  await fillField('To age', '5');
   await pressControl('Save');
   await expectText('Ages 3–5 · 0 children');
   await pressControl('Back');

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listDocuments, readDocument } from '../../dev/factories/organisations';
+import { buildGuardian } from '../../dev/factories/roster';
 import {
   expectText,
   fillField,
@@ -182,6 +183,19 @@ describe('contact forms', () => {
       userId: volunteer.userId,
       phone: volunteer.phone,
     });
+  });
+
+  it('drop the email of an invitation that is withdrawn meanwhile', async () => {
+    const guardian = buildGuardian(null, { name: 'Dan Rivera', email: 'dan@example.org' });
+    await admin.call('saveGuardian', { ...guardian, participantId });
+    await openScreen(admin, 'ParticipantDetail', { participantId });
+    await pressControl(/^Dan Rivera, /);
+
+    await pressControl(/^Waiting for them to accept/);
+    await pressControl('Withdraw invitation');
+    await pressControl('Withdraw');
+
+    await waitFor(() => expect(screen.getByLabelText('Guardian’s email')).toHaveDisplayValue(''));
   });
 
   it('warn that removing the only guardian blocks check-in', async () => {

@@ -23,8 +23,8 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('list-empty');
     await app.pressControl('New group');
     await app.fillField('Name', 'Nursery');
-    await app.fillField('Youngest age', '3');
-    await app.fillField('Oldest age', '1');
+    await app.fillField('From age', '3');
+    await app.fillField('To age', '1');
     await app.pressControl('Save');
     await app.captureScreen('new-invalid');
   },

@@ -6,7 +6,7 @@ export type AuditField = keyof typeof en.audit.fields;
 
 const AUDIT_FIELDS = Object.keys(en.audit.fields) as AuditField[];
 
-export type Snapshot = Partial<Record<AuditField, unknown>>;
+type Snapshot = Partial<Record<AuditField, unknown>>;
 
 export interface FieldChange {
   field: AuditField;

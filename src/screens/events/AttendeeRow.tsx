@@ -2,7 +2,6 @@ import type { Attendance } from '@kinlatch/domain/entities/attendance';
 import { getFullName, type Participant } from '@kinlatch/domain/entities/participant';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Badge } from '../../components/feedback/Badge';
 import { ListRow } from '../../components/lists/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGroupNameFormatter } from '../../hooks/useGroups';
@@ -35,11 +34,12 @@ export function AttendeeRow({ attendance, participant }: Omit<Attendee, 'id'>): 
       leading={<PersonAvatar name={name} photoId={participant.photoId} isPresent={isPresent} />}
       title={name}
       subtitle={subtitles[attendance.status]}
-      trailing={
-        changedAt !== null && (
-          <Badge tone={isPresent ? 'success' : 'info'} label={formatTime(changedAt)} />
-        )
+      badge={
+        changedAt === null
+          ? undefined
+          : { tone: isPresent ? 'success' : 'info', label: formatTime(changedAt) }
       }
+      hasChevron={false}
       onPress={() => navigate('ParticipantDetail', { participantId: participant.id })}
     />
   );

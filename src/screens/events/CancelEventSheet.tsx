@@ -49,12 +49,12 @@ export function CancelEventSheet({
         </>
       }
     >
-      <Text color="muted">
-        {t(hasEnded ? 'events.cancel.pastMessage' : 'events.cancel.message')}
-      </Text>
       {event.seriesId !== null && !hasEnded && (
         <SeriesScopeChoice event={event} value={scope} onChange={setScope} />
       )}
+      <Text color="muted">
+        {t(hasEnded ? 'events.cancel.pastMessage' : 'events.cancel.message')}
+      </Text>
     </Sheet>
   );
 }

@@ -7,8 +7,8 @@ import { generateId } from '../../utils/generate-id';
 const START_STEP_MS = 30 * MINUTE_MS;
 const DEFAULT_DURATION_MS = 90 * MINUTE_MS;
 
-export type EventFormValues = ActionInput<'saveEvent'>;
-export type EventFormOutput = ParsedInput<'saveEvent'>;
+type EventFormValues = ActionInput<'saveEvent'>;
+type EventFormOutput = ParsedInput<'saveEvent'>;
 
 export interface EventFieldsProps {
   form: UseFormReturn<EventFormValues, unknown, EventFormOutput>;

@@ -3,9 +3,10 @@ import { listMissingFields } from '@kinlatch/domain/rules/roster-import';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/buttons/Button';
-import { TextLink } from '../../components/buttons/TextLink';
+import { IconButton } from '../../components/buttons/IconButton';
 import { Banner } from '../../components/feedback/Banner';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
@@ -93,13 +94,7 @@ export function ColumnsStep({
           leading={<IconTile icon={FileSpreadsheet} />}
           title={file.name}
           subtitle={t('imports.file.rowCount', { count: rowCount })}
-          trailing={
-            <TextLink
-              label={t('imports.file.change')}
-              accessibilityLabel={t('imports.file.changeLabel')}
-              onPress={onChangeFile}
-            />
-          }
+          trailing={<IconButton icon={X} label={t('imports.file.change')} onPress={onChangeFile} />}
         />
       </ListGroup>
       {!fields.includes('allergies') && (

@@ -31,13 +31,13 @@ const CARDS = [
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [, setHasSeenOnboarding] = useStoredValue(HAS_SEEN_ONBOARDING_KEY);
   const [index, setIndex] = useState(0);
   const isLastCard = index === CARDS.length - 1;
   const pageWidth = Math.min(width, SIZES.maxContentWidth);
   const sceneSize = Math.min(
-    Math.max(height - RESERVED_HEIGHT, MIN_SCENE_SIZE),
+    Math.max(height - RESERVED_HEIGHT * fontScale, MIN_SCENE_SIZE),
     pageWidth - 2 * SPACING.gutter,
     MAX_SCENE_SIZE,
   );

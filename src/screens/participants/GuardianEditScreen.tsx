@@ -14,7 +14,7 @@ export function GuardianEditScreen({ route }: ScreenProps<'GuardianEdit'>): Reac
         <GuardianForm
           participantId={participantId}
           participantName={participant ? getFullName(participant) : ''}
-          guardian={guardian}
+          guardian={guardians.find(({ id }) => id === guardian?.id) ?? guardian}
           isOnlyGuardian={guardians.every(({ id }) => id === guardian?.id)}
         />
       )}

@@ -46,7 +46,7 @@ export function SessionChart({ sessions, maxBarHeight }: SessionChartProps): Rea
   }
 
   function centreOnIndex(index: number): void {
-    const offset = (sessions.length - index - visibleCount / 2) * slotWidth;
+    const offset = Math.round(sessions.length - index - visibleCount / 2) * slotWidth;
     list.current?.scrollToOffset({ offset: Math.max(offset, 0), animated: false });
   }
 

@@ -9,20 +9,29 @@ import type { ScreenProps } from '../../types/navigation';
 import { MemberHeading } from '../members/MemberHeading';
 import { useMember } from '../members/useMember';
 import { CallButton } from '../shared/CallButton';
+import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryScreen } from '../shared/QueryScreen';
 import { QueryView } from '../shared/QueryView';
 import { DatedDutyRow } from './DatedDutyRow';
-import { PastDutyList } from './PastDutyList';
+import { usePastDuties } from './duty-queries';
 import { VolunteerProfile } from './VolunteerProfile';
 
 const TABS = ['profile', 'upcoming', 'history'] as const;
 
+const EMPTY_TEXT_KEYS = {
+  upcoming: { title: 'volunteers.mine.emptyTitle', message: 'volunteers.person.noDuties' },
+  history: { title: 'volunteers.history.emptyTitle', message: 'volunteers.history.emptyMessage' },
+} as const;
+
+/** One list scrolls every tab: the duties are its rows, and everything else is its header. */
 export function VolunteerDetailScreen({ route }: ScreenProps<'VolunteerDetail'>): ReactElement {
   const { userId } = route.params;
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('profile');
   const query = useMember(userId);
   const upcomingQuery = useUpcomingDuties(userId);
+  const historyQuery = usePastDuties(tab === 'history' ? userId : null);
+  const dutiesQuery = tab === 'history' ? historyQuery : upcomingQuery;
 
   return (
     <QueryScreen title={t('common.roles.volunteer')} query={query}>
@@ -35,31 +44,40 @@ export function VolunteerDetailScreen({ route }: ScreenProps<'VolunteerDetail'>)
             )
           }
         >
-          <MemberHeading membership={membership} />
-          <SegmentedControl
-            options={TABS.map(value => ({ value, label: t(`volunteers.person.tabs.${value}`) }))}
-            value={tab}
-            onChange={setTab}
-          />
-          {tab === 'profile' && <VolunteerProfile userId={userId} />}
-          {tab === 'upcoming' && (
-            <QueryView query={upcomingQuery}>
-              {duties => (
-                <VirtualList
-                  items={duties}
-                  renderItem={duty => <DatedDutyRow duty={duty} />}
-                  empty={
-                    <EmptyState
-                      illustration="calendar"
-                      title={t('volunteers.mine.emptyTitle')}
-                      message={t('volunteers.person.noDuties')}
-                    />
-                  }
+          <VirtualList
+            items={tab === 'profile' ? [] : (dutiesQuery.data ?? [])}
+            renderItem={duty => <DatedDutyRow duty={duty} />}
+            onEndReached={historyQuery.loadMore}
+            header={
+              <>
+                <MemberHeading membership={membership} />
+                <SegmentedControl
+                  options={TABS.map(value => ({
+                    value,
+                    label: t(`volunteers.person.tabs.${value}`),
+                  }))}
+                  value={tab}
+                  onChange={setTab}
                 />
-              )}
-            </QueryView>
-          )}
-          {tab === 'history' && <PastDutyList userId={userId} />}
+                <OfflineBanner />
+                {tab === 'profile' ? (
+                  <VolunteerProfile userId={userId} />
+                ) : (
+                  <QueryView query={dutiesQuery}>
+                    {duties =>
+                      duties.length === 0 && (
+                        <EmptyState
+                          illustration="calendar"
+                          title={t(EMPTY_TEXT_KEYS[tab].title)}
+                          message={t(EMPTY_TEXT_KEYS[tab].message)}
+                        />
+                      )
+                    }
+                  </QueryView>
+                )}
+              </>
+            }
+          />
         </Screen>
       )}
     </QueryScreen>

@@ -11,10 +11,8 @@ import { IconTile } from '../../components/media/IconTile';
 import { combineQueryStates } from '../../hooks/query-state';
 import { useDocument } from '../../hooks/useFirestore';
 import { useTranslation } from '../../i18n/use-translation';
-import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryView } from '../shared/QueryView';
 import { BackgroundCheckRow } from './BackgroundCheckRow';
-import { ScrollingSections } from './ScrollingSections';
 import { UnavailablePeriods } from './UnavailablePeriods';
 import { useTeams } from './useTeams';
 
@@ -30,8 +28,7 @@ export function VolunteerProfile({ userId }: { userId: string }): ReactElement {
   return (
     <QueryView query={query}>
       {({ check }) => (
-        <ScrollingSections>
-          <OfflineBanner />
+        <>
           <ListGroup>
             <BackgroundCheckRow userId={userId} check={check} />
             <ListRow
@@ -65,7 +62,7 @@ export function VolunteerProfile({ userId }: { userId: string }): ReactElement {
             )}
           </ListGroup>
           <UnavailablePeriods userId={userId} />
-        </ScrollingSections>
+        </>
       )}
     </QueryView>
   );

@@ -8,15 +8,21 @@ import { useNow } from '../../hooks/useNow';
 import { type PagedQueryState, usePagedCollection } from '../../hooks/usePagedCollection';
 import { useStartOfToday } from '../../hooks/useUpcomingDuties';
 
-/** The duties of `userId` that ended before today, latest first. */
-export function usePastDuties(userId: string): PagedQueryState<Duty> {
-  return usePagedCollection('duties', {
-    where: [
-      ['userId', '==', userId],
-      ['eventEndsAt', '<=', useStartOfToday()],
-    ],
-    orderBy: [['eventEndsAt', 'desc']],
-  });
+/** The duties of `userId` that ended before today, latest first. Null skips it. */
+export function usePastDuties(userId: string | null): PagedQueryState<Duty> {
+  const startOfToday = useStartOfToday();
+  return usePagedCollection(
+    'duties',
+    userId === null
+      ? null
+      : {
+          where: [
+            ['userId', '==', userId],
+            ['eventEndsAt', '<=', startOfToday],
+          ],
+          orderBy: [['eventEndsAt', 'desc']],
+        },
+  );
 }
 
 /** The open duties whose event has not ended and ends within `dayCount` days, by start time. Null skips it. */

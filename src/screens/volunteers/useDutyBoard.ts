@@ -19,7 +19,7 @@ export interface BoardPage extends EventStaffing {
   duties: Duty[];
 }
 
-export interface DutyBoardState {
+interface DutyBoardState {
   /** `page` is null when there is no event to show. */
   query: QueryState<{ page: BoardPage | null }>;
   selectEvent: (eventId: string) => void;

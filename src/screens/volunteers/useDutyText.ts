@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/useNow';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
 
-export interface DutyText {
+interface DutyText {
   /** "Jan 24" or "Jan 24 – Jan 31". A date in another year has its year. */
   formatDateRange: (range: DateRange) => string;
   /** "Sun, Jan 17 · 9:30 AM". */

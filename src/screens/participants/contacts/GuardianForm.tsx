@@ -2,7 +2,7 @@ import type { Guardianship } from '@kinlatch/domain/entities/contacts';
 import { hasJoined } from '@kinlatch/domain/rules/participant-contacts';
 import { guardianSchema } from '@kinlatch/domain/schemas/participants';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { z } from 'zod';
 import { SwitchRow } from '../../../components/inputs/SwitchRow';
@@ -52,6 +52,14 @@ export function GuardianForm({
   const userId = guardian?.userId ?? null;
   const primaryField = useController({ control: form.control, name: 'contact.isPrimary' }).field;
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
+
+  // Withdrawing the invitation removes the email. Saving the old one would invite it again.
+  const storedEmail = guardian?.email ?? null;
+  const { resetField } = form;
+  useEffect(
+    () => resetField('contact.email', { defaultValue: storedEmail }),
+    [resetField, storedEmail],
+  );
 
   const submitGuardian = form.handleSubmit(async ({ contact }) => {
     if ((await saveGuardian.run({ ...contact, participantId })).isSuccess) {
