@@ -11,7 +11,7 @@ import { participantContracts } from './contracts/participants';
 import { pickupContracts } from './contracts/pickup';
 import { reportContracts } from './contracts/reports';
 import { volunteerContracts } from './contracts/volunteers';
-import { compositeIdSchema, idSchema, makeOptional } from './schemas/fields';
+import { compositeIdSchema, createTextSchema, idSchema, makeOptional } from './schemas/fields';
 
 export const contracts = {
   ...attendanceContracts,
@@ -43,7 +43,7 @@ export const actionRequestSchema = z.object({
   action: z.enum(ACTION_NAMES),
   orgId: makeOptional(idSchema),
   requestId: compositeIdSchema,
-  deviceId: z.string().min(1).max(128),
+  deviceId: createTextSchema(128).min(1),
   input: z.unknown().optional(),
 });
 

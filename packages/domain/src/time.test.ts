@@ -73,6 +73,7 @@ describe('isTimeZone', () => {
   it.each([
     ['Europe/London', true],
     ['Europe/Atlantis', false],
+    ['Europe_London', false],
   ])('judges %s', (name, expectedResult) => {
     expect(isTimeZone(name)).toBe(expectedResult);
   });

@@ -12,12 +12,9 @@ export interface Clock {
   now: () => number;
 }
 
-export function listTimeZones(): string[] {
-  return moment.tz.names();
-}
-
+/** `moment.tz.zone` also accepts spellings such as `Europe_London`, on which Intl throws. */
 export function isTimeZone(name: string): boolean {
-  return moment.tz.zone(name) !== null;
+  return moment.tz.zone(name)?.name === name;
 }
 
 export function toZonedMoment(instant: number, timezone: string): Moment {

@@ -15,12 +15,24 @@ export function makeOptional<Schema extends z.ZodType>(
   return schema.nullable().default(null);
 }
 
-export function createTextSchema(maxLength: number): z.ZodString {
+/** A field's length limit can cut an emoji in half, and Firestore rejects the half that remains. */
+function replaceLoneSurrogates(text: string): string {
+  return text.replace(
+    /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g,
+    (_, pair?: string) => pair ?? '\uFFFD',
+  );
+}
+
+export function createTextSchema(
+  maxLength: number,
+  tooLongKey = 'common.validation.tooLong',
+): z.ZodString {
   return z
     .string('common.validation.required')
     .trim()
+    .overwrite(replaceLoneSurrogates)
     .normalize('NFC')
-    .max(maxLength, 'common.validation.tooLong');
+    .max(maxLength, tooLongKey);
 }
 
 /** Excludes `_`, which separates the parts of composite ids, and `/`, which separates path segments. */
@@ -32,12 +44,8 @@ export const attendanceIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}_[A-Za-z0
 
 export const compositeIdSchema = z.string().regex(/^[A-Za-z0-9-][\w-]{0,255}$/);
 
-export const nameSchema = z
-  .string('common.validation.required')
-  .trim()
-  .normalize('NFC')
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH, 'common.validation.nameTooLong')
   .min(1, 'common.validation.required')
-  .max(MAX_NAME_LENGTH, 'common.validation.nameTooLong')
   .regex(/^[^\r\n\t]*$/, 'common.validation.singleLine');
 
 export const emailSchema = z
