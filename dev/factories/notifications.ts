@@ -22,6 +22,7 @@ export function buildNotification(
     kind: 'general',
     refType: 'announcement',
     refId,
+    participantIds: [],
     title: 'Picnic on Sunday',
     body: 'Bring a blanket.',
     translations: {},

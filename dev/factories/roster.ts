@@ -49,6 +49,7 @@ export function buildPickupContact(
     validTo: null,
     active: true,
     addedBy: 'system',
+    isAccepted: member?.status === 'active',
     ...fields,
   };
 }

@@ -67,6 +67,11 @@ describe.each(ACTION_NAMES)('%s', action => {
         expect.objectContaining({ action, actorUserId: result.caller.userId }),
       );
     });
+
+    it('lists the participant, for retention, in each audit entry that names them', () => {
+      const unlisted = result.entries.filter(({ participantIds }) => participantIds.length === 0);
+      expect(JSON.stringify(unlisted)).not.toContain('Mia');
+    });
   }
 
   if (!DISCLOSING_ACTIONS.includes(action)) {

@@ -5,6 +5,7 @@ import {
   createMember,
   createOrganisation,
   createUser,
+  generateEmail,
   listDocuments,
   readDocument,
 } from '../../dev/factories/organisations';
@@ -19,6 +20,7 @@ import {
   createTestOrganisation,
   expectRefusal,
 } from '../support/backend';
+import { buildContactInput, getLinkFields } from '../support/family';
 
 const NEW_IDENTITY = { displayName: 'Alex Stone', phone: '+12025550199' };
 const NEW_PHOTO = {
@@ -70,6 +72,33 @@ describe('updateProfile', () => {
     expect((await readContacts(org, participant)).pickupContacts).toMatchObject([
       { name: 'Alex Stone', photoId: 'from-guardian' },
     ]);
+  });
+
+  it('discloses nothing to a parent who merely typed the member’s email', async () => {
+    const { parent, volunteer, participant } = await createFamilyFixture();
+    await parent.call(
+      'savePickupContact',
+      buildContactInput(participant, getLinkFields(volunteer)),
+    );
+    const contactList = await parent.call('getPickupContacts', {});
+
+    await volunteer.call('updateProfile', { ...NEW_IDENTITY, photo: NEW_PHOTO });
+
+    expect(await parent.call('getPickupContacts', {})).toEqual(contactList);
+  });
+
+  it('updates the pickup contact as whom the member accepted an invitation', async () => {
+    const { org, parent, participant } = await createFamilyFixture();
+    const invitee = await createUser(backend);
+    const input = buildContactInput(participant, { email: invitee.email });
+    await parent.call('savePickupContact', input);
+    await invitee.call('acceptInvitation', { phoneSuffix: '0119' }, { orgId: org.orgId });
+    await parent.call('savePickupContact', { ...input, relation: 'Aunt' });
+
+    await invitee.call('updateProfile', NEW_IDENTITY, { orgId: org.orgId });
+
+    const { contacts } = await parent.call('getPickupContacts', {});
+    expect(contacts).toMatchObject([{ phone: NEW_IDENTITY.phone }]);
   });
 
   it('leaves the membership in another organisation unchanged', async () => {
@@ -152,12 +181,38 @@ describe('deleteAccount', () => {
 
   it('deletes nothing when the user is the last administrator of one organisation', async () => {
     const { org, parent } = await createFamilyFixture();
-    await createOrganisation(backend, {}, { email: parent.email });
+    await createParticipant(await createOrganisation(backend, {}, { email: parent.email }));
 
     await expectRefusal(deleteAccount(parent), 'last_administrator');
 
     expect(await hasAuthUser(parent)).toBe(true);
     expect(await readDocument(org, 'memberships', parent.id)).toBeDefined();
+  });
+
+  it('deletes an organisation that has no participant and nobody else who joined', async () => {
+    const org = await createTestOrganisation();
+    await org.admin.call('inviteMember', {
+      displayName: 'Sam',
+      email: generateEmail(),
+      role: 'volunteer',
+    });
+
+    await deleteAccount(org.admin);
+
+    const reference = backend.firestore.doc(`organisations/${org.orgId}`);
+    const ownQuery = { where: [['orgId', '==', org.orgId]] };
+    expect((await reference.get()).exists).toBe(false);
+    expect(await reference.listCollections()).toEqual([]);
+    expect(await listDocuments(org, 'memberships', ownQuery)).toEqual([]);
+  });
+
+  it.each([
+    ['an archived participant', org => createParticipant(org, { archived: true, archivedAt: 1 })],
+    ['a suspended member', org => createMember(org, 'parent', { status: 'suspended' })],
+  ])('returns last_administrator for an organisation with %s', async (_description, addRecord) => {
+    const org = await createTestOrganisation();
+    await addRecord(org);
+    await expectRefusal(deleteAccount(org.admin), 'last_administrator');
   });
 
   it('does not reveal to a restricted guardian that the child is checked in', async () => {

@@ -172,6 +172,27 @@ describe('showDeskPass', () => {
     await expectRefusal(otherVolunteer.call('showDeskPass', input), 'desk_pass_closed');
   });
 
+  it('stays with the first volunteer after another sends an earlier duplicate', async () => {
+    const { org, volunteer, event, ben, input } = await createDeskFixture();
+    const otherVolunteer = await createMember(org, 'volunteer');
+    await checkIn(otherVolunteer, event, [ben], { deviceCheckedInAt: backend.clock.now() - 1 });
+
+    await expectRefusal(otherVolunteer.call('showDeskPass', input), 'desk_pass_closed');
+    expect((await volunteer.call('showDeskPass', input)).passes).toHaveLength(1);
+  });
+
+  it('counts the 10 minutes from the sync of a queued check-in', async () => {
+    const { volunteer, event, ada } = await createDeskFixture();
+    const deviceCheckedInAt = backend.clock.now();
+    backend.clock.advanceBy(HOUR_MS);
+    await checkIn(volunteer, event, [ada], { deviceCheckedInAt });
+
+    const input = { attendanceId: getAttendanceId(event.id, ada.id) };
+    const { visibleUntil } = await volunteer.call('showDeskPass', input);
+
+    expect(visibleUntil).toBe(backend.clock.now() + 10 * MINUTE_MS);
+  });
+
   it('returns desk_pass_closed once someone else has checked in a sibling on the pass', async () => {
     const { admin, volunteer, event, ada, input } = await createDeskFixture();
     await checkIn(admin, event, [ada]);

@@ -1,10 +1,25 @@
-import { DAY_MS } from '@kinlatch/domain/time';
+import { ORGANISATION_COLLECTION_NAMES } from '@kinlatch/domain/collections';
+import { DAY_MS, HOUR_MS } from '@kinlatch/domain/time';
 import { FAKE_CLOCK_START } from '../../dev/backend/fake-clock';
-import { listDocuments, readDocument, writeDocuments } from '../../dev/factories/organisations';
-import { createParticipant } from '../../dev/factories/roster';
+import {
+  createMember,
+  listDocuments,
+  readDocument,
+  writeDocuments,
+} from '../../dev/factories/organisations';
+import { enterWrongPins } from '../../dev/factories/pickup';
+import {
+  buildGuardian,
+  createEvent,
+  createParticipant,
+  createParticipants,
+} from '../../dev/factories/roster';
 import { buildCompletedAttendance, createSession } from '../../dev/factories/sessions';
 import { applyRetention } from '../../functions/src/reports/apply-retention';
-import { backend, createTestOrganisation } from '../support/backend';
+import { backend, checkIn, createTestOrganisation } from '../support/backend';
+import { releaseWithPass } from '../support/family';
+import { buildGuardianInput } from '../support/participants';
+import { readPickupCode } from '../support/passes';
 
 const CUTOFF = FAKE_CLOCK_START - 730 * DAY_MS;
 
@@ -48,7 +63,6 @@ describe('a participant archived retentionDays ago', () => {
     ['photos', 'subjectId'],
     ['alerts', 'participantId'],
     ['overrideRequests', 'participantId'],
-    ['notifications', 'refId'],
   ])('loses their %s while another child keeps theirs', async (name, field) => {
     const child = await createArchivedChild(CUTOFF);
     await writeDocuments(org, name, [
@@ -59,6 +73,58 @@ describe('a participant archived retentionDays ago', () => {
     await runRetention();
 
     expect(await listDocuments(org, name)).toMatchObject([{ id: 'other' }]);
+  });
+
+  it('is named nowhere, although records were written after the archiving', async () => {
+    const { admin } = org;
+    const guardians = [buildGuardian(await createMember(org, 'parent'))];
+    const children = await createParticipants(org, [
+      { firstName: 'Leo', guardians },
+      { firstName: 'Zelda', guardians },
+    ]);
+    const participantId = children[1].id;
+    const event = await createEvent(org);
+    await checkIn(admin, event, children);
+    await admin.call('archiveParticipant', { participantId });
+    backend.clock.advanceBy(HOUR_MS);
+    await enterWrongPins(admin, event.id, participantId, 1);
+    await releaseWithPass(admin, await readPickupCode(org, event, 'Ana Rivera'), children);
+    await admin.call('getMedicalNotes', { participantId });
+    await admin.call('updateCareDetails', {
+      participantId,
+      allergies: ['Quinoa'],
+      hasMedicalFlag: true,
+    });
+    await admin.call('saveGuardian', buildGuardianInput({ participantId, name: 'Xavier Cole' }));
+    backend.clock.setTime(FAKE_CLOCK_START + 730 * DAY_MS);
+
+    await runRetention();
+
+    const storedText = JSON.stringify(
+      await Promise.all(ORGANISATION_COLLECTION_NAMES.map(listRawDocuments)),
+    );
+    expect(storedText).toContain('Leo Rivera');
+    expect(storedText).not.toMatch(/Zelda|Quinoa|Xavier/);
+  });
+
+  it('loses the pending invitations that no other participant needs', async () => {
+    const invitees = await Promise.all(
+      ['Ana', 'Dan'].map(displayName =>
+        createMember(org, 'parent', { displayName, status: 'invited' }),
+      ),
+    );
+    const guardians = invitees.map(invitee => buildGuardian(invitee));
+    await createParticipants(org, [
+      { guardians, archived: true, archivedAt: CUTOFF },
+      { guardians: guardians.slice(1) },
+    ]);
+
+    await runRetention();
+
+    const memberships = await Promise.all(
+      invitees.map(({ id }) => readDocument(org, 'memberships', id)),
+    );
+    expect(memberships).toMatchObject([undefined, { displayName: 'Dan' }]);
   });
 
   it('loses a history of more than one page', async () => {

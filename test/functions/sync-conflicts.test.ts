@@ -1,4 +1,5 @@
 import { DAY_MS } from '@kinlatch/domain/time';
+import { FAKE_CLOCK_START } from '../../dev/backend/fake-clock';
 import { listDocuments } from '../../dev/factories/organisations';
 import { buildEmergencyContact } from '../../dev/factories/roster';
 import { listUserNotifications, readAttendance, setEmergencyContacts } from '../support/attendance';
@@ -45,6 +46,66 @@ describe('a refused queued check-in', () => {
     const { volunteer, event, participant, readAlert } = await createConflictFixture();
     await volunteer.call('undoCheckIn', { eventId: event.id, participantIds: [participant.id] });
     expect(await readAlert()).toMatchObject({ status: 'resolved' });
+  });
+});
+
+describe('a queued request that is refused as a whole', () => {
+  const MEMBERSHIP_CHANGES = [{ role: 'pickup_contact' }, { status: 'suspended' }];
+
+  async function createFormerStaffFixture(change) {
+    const fixture = await createFamilyFixture();
+    await fixture.admin.call('updateMembership', { userId: fixture.volunteer.userId, ...change });
+    return fixture;
+  }
+
+  function sendQueuedCheckIn({ volunteer, event, participant }) {
+    return checkIn(volunteer, event, [participant], { deviceCheckedInAt: FAKE_CLOCK_START });
+  }
+
+  it.each(MEMBERSHIP_CHANGES)('can be retried by an administrator after %j', async change => {
+    const fixture = await createFormerStaffFixture(change);
+    await expectRefusal(sendQueuedCheckIn(fixture), 'forbidden');
+
+    const [alert] = await listDocuments(fixture.org, 'alerts');
+    await fixture.admin.call('retrySyncConflict', { alertId: alert.id });
+
+    expect(await readAttendance(fixture)).toMatchObject({ status: 'checked_in' });
+  });
+
+  it.each(MEMBERSHIP_CHANGES)('raises an alert for an override after %j', async change => {
+    const { org, volunteer, event, participant } = await createFormerStaffFixture(change);
+    const request = volunteer.call('overrideRelease', {
+      eventId: event.id,
+      participantId: participant.id,
+      collectorName: 'Tom Okafor',
+      reason: 'Her mother called to confirm.',
+      deviceReleasedAt: FAKE_CLOCK_START,
+    });
+
+    await expectRefusal(request, 'forbidden');
+
+    expect(await listDocuments(org, 'alerts')).toMatchObject([
+      { reasonCode: 'override_without_role' },
+    ]);
+  });
+
+  it('raises an alert for an event that does not exist', async () => {
+    const fixture = await createFamilyFixture();
+    await expectRefusal(sendQueuedCheckIn({ ...fixture, event: { id: 'unknown' } }), 'not_found');
+    expect(await listDocuments(fixture.org, 'alerts')).toMatchObject([{ reasonCode: 'not_found' }]);
+  });
+
+  it('raises no alert over 7 days after the suspension', async () => {
+    const fixture = await createFormerStaffFixture({ status: 'suspended' });
+    backend.clock.advanceBy(7 * DAY_MS + 1);
+    await expectRefusal(sendQueuedCheckIn(fixture), 'forbidden');
+    expect(await listDocuments(fixture.org, 'alerts')).toEqual([]);
+  });
+
+  it('raises no alert for a member who was never staff', async () => {
+    const fixture = await createFamilyFixture();
+    await expectRefusal(sendQueuedCheckIn({ ...fixture, volunteer: fixture.parent }), 'forbidden');
+    expect(await listDocuments(fixture.org, 'alerts')).toEqual([]);
   });
 });
 

@@ -84,6 +84,14 @@ describe('undoCheckIn', () => {
     expect(await submitUndo(fixture)).toBe('undo_confirmed');
   });
 
+  it('returns undo_confirmed to the sender of earlier duplicates', async () => {
+    const fixture = await createCheckedInFixture();
+    const { admin, event, participant } = fixture;
+    await checkIn(admin, event, [participant], { deviceCheckedInAt: backend.clock.now() - 1 });
+    await checkIn(admin, event, [participant], { deviceCheckedInAt: backend.clock.now() - 2 });
+    expect(await submitUndo(fixture, admin)).toBe('undo_confirmed');
+  });
+
   it("returns undo_confirmed when another confirmation follows the author's own", async () => {
     const fixture = await createCheckedInFixture();
     const input = { attendanceId: (await readAttendance(fixture)).id };

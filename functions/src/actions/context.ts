@@ -56,6 +56,8 @@ export interface Handler<Declaration extends Contract> {
   ): Promise<OutputOf<Declaration>> | OutputOf<Declaration>;
   /** Reads that share the round trip of the membership check. The handler then finds them cached. */
   prefetch?: (store: DocumentStore, input: z.output<Declaration['input']>) => Promise<unknown>;
+  /** Runs for a member whose status or role is about to be refused. It can throw a CommittedRefusalError to keep its writes. */
+  beforeRefusal?: (context: ActionContext, input: z.output<Declaration['input']>) => Promise<void>;
   /** Work outside Firestore that must follow a mutation's commit. A repeated `requestId` runs it again. */
   afterCommit?: (dependencies: Dependencies, userId: string) => Promise<void>;
 }

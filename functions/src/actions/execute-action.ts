@@ -1,9 +1,9 @@
 import { actionRequestSchema, contracts } from '@kinlatch/domain/actions';
 import type { Contract } from '@kinlatch/domain/contracts/contract';
-import { getMembershipId, type Role } from '@kinlatch/domain/entities/membership';
 import type { Dependencies } from '../dependencies';
+import { createMemberContext } from '../members/get-membership';
 import { createReadStore, type DocumentStore } from '../store/document-store';
-import { type AccountContext, type ActionContext, createOrgContext, type Handler } from './context';
+import type { AccountContext, ActionContext, Handler } from './context';
 import { handlers } from './handler-table';
 import { parseInput } from './parse-input';
 import { RefusalError } from './refusal-error';
@@ -13,29 +13,8 @@ import { runMutation } from './run-mutation';
 interface UntypedHandler {
   (context: AccountContext, input: unknown): unknown;
   prefetch?: (store: DocumentStore, input: unknown) => Promise<unknown>;
+  beforeRefusal?: (context: ActionContext, input: unknown) => Promise<void>;
   afterCommit?: Handler<Contract>['afterCommit'];
-}
-
-async function authoriseMember(
-  context: AccountContext,
-  orgId: string,
-  roles: readonly Role[],
-): Promise<ActionContext> {
-  const { store, userId, action } = context;
-  const [organisation, membership] = await Promise.all([
-    store.get('organisations', orgId),
-    store.get('memberships', getMembershipId(orgId, userId)),
-  ]);
-  if (!organisation || membership?.status !== 'active') {
-    throw new RefusalError(
-      'forbidden',
-      `user ${userId} has no active membership in organisation ${orgId}`,
-    );
-  }
-  if (!roles.includes(membership.role)) {
-    throw new RefusalError('forbidden', `role ${membership.role} may not call ${action}`);
-  }
-  return { ...createOrgContext(context, organisation, membership.displayName), membership };
 }
 
 /** Authenticates, validates, authorises and runs one action. `userId` comes from the verified ID token. */
@@ -66,13 +45,18 @@ export async function executeAction(
     if (contract.roles === 'signed_in') {
       return (await handler(context, input)) ?? null;
     }
-    if (orgId === null) {
-      throw new RefusalError('invalid_input', `${action} requires orgId, received null`);
-    }
     const [memberContext] = await Promise.all([
-      authoriseMember(context, orgId, contract.roles),
-      handler.prefetch?.(store, input),
+      createMemberContext(context),
+      orgId !== null && handler.prefetch?.(store, input),
     ]);
+    const { role, status } = memberContext.membership;
+    if (status !== 'active' || !contract.roles.includes(role)) {
+      await handler.beforeRefusal?.(memberContext, input);
+      throw new RefusalError(
+        'forbidden',
+        `role ${role} with status ${status} may not call ${action}`,
+      );
+    }
     return (await handler(memberContext, input)) ?? null;
   }
 

@@ -36,11 +36,16 @@ function readOutcome(receipt: RequestReceipt, request: MutationRequest): ActionO
   return JSON.parse(receipt.outcomeJson) as ActionOutcome;
 }
 
+/** A deleted organisation is exempt, because its audit log is deleted with it. */
 function assertAudited(unitOfWork: UnitOfWork, action: string): void {
   const paths = unitOfWork
     .listPendingPaths()
     .filter(path => /^(organisations|memberships)\//.test(path));
-  if (paths.length > 0 && !paths.some(path => path.includes('/auditEntries/'))) {
+  const isAudited = paths.some(path => path.includes('/auditEntries/'));
+  const deletesOrganisation = paths.some(
+    path => /^organisations\/[^/]+$/.test(path) && unitOfWork.hasPendingDeletion(path),
+  );
+  if (paths.length > 0 && !isAudited && !deletesOrganisation) {
     throw new Error(`${action} wrote ${paths[0]} without an audit entry`);
   }
 }

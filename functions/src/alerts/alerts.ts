@@ -9,7 +9,7 @@ import { getFullName, type Participant } from '@kinlatch/domain/entities/partici
 import type { ReasonCode } from '@kinlatch/domain/reason-codes';
 import type { OrgContext } from '../actions/context';
 
-interface AlertRequest {
+export interface AlertRequest {
   kind: AlertKind;
   subjectId: string;
   event: Pick<OrgEvent, 'id' | 'name'>;

@@ -58,7 +58,7 @@ async function admitParticipant(
     await resolveCheckInConflict(context, event.id, participant.id, 'synced');
   } else if (reasonCode !== 'already_checked_in') {
     if (request.isQueued) {
-      await raiseCheckInConflict(context, { event, participant, reasonCode, checkIn });
+      await raiseCheckInConflict(context, record, { event, reasonCode, checkedInAt });
     }
   } else if (
     attendance &&

@@ -1,66 +1,72 @@
 import type { CheckInReasonCode } from '@kinlatch/domain/contracts/attendance';
 import { type AlertResolution, getAlertId, type OrgAlert } from '@kinlatch/domain/entities/alert';
-import { getAttendanceId, type StationCheckIn } from '@kinlatch/domain/entities/attendance';
+import { getAttendanceId } from '@kinlatch/domain/entities/attendance';
 import {
   type CheckInConflict,
   isCheckInConflict,
 } from '@kinlatch/domain/entities/check-in-conflict';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
-import type { Participant } from '@kinlatch/domain/entities/participant';
+import { getFullName } from '@kinlatch/domain/entities/participant';
 import type { OrgContext } from '../actions/context';
-import { raiseAlert, resolveAlert } from '../alerts/alerts';
+import { alertAdministrators } from '../alerts/alert-administrators';
+import { resolveAlert } from '../alerts/alerts';
 import { recordAudit } from '../audit/record-audit';
-import { listAdministratorIds } from '../members/list-administrator-ids';
-import { createNotifications } from '../notifications/create-notifications';
+import type { ParticipantRecord } from '../contacts/participant-access';
 
 interface ConflictRequest {
-  event: OrgEvent;
-  participant: Participant;
+  event: Pick<OrgEvent, 'id' | 'name'>;
   reasonCode: CheckInReasonCode;
-  checkIn: StationCheckIn;
+  checkedInAt: number;
 }
 
-export async function getOpenSyncConflict(
+/** Ignores an override's conflict, which has the same id. */
+export async function getOpenCheckInConflict(
   { store }: OrgContext,
   eventId: string,
   participantId: string,
-): Promise<OrgAlert | undefined> {
+): Promise<CheckInConflict | undefined> {
   const alertId = getAlertId('sync_conflict', getAttendanceId(eventId, participantId));
   const alert = await store.get('alerts', alertId);
-  return alert?.status === 'open' ? alert : undefined;
+  return alert?.status === 'open' && isCheckInConflict(alert) ? alert : undefined;
 }
 
-/** Opens the alert and tells the administrators. An alert that is already open is left as it is. */
+/** Opens the alert and tells the administrators. A check-in conflict that is already open is left as it is. */
 export async function raiseCheckInConflict(
   context: OrgContext,
-  { event, participant, reasonCode, checkIn }: ConflictRequest,
+  record: ParticipantRecord,
+  { event, reasonCode, checkedInAt }: ConflictRequest,
 ): Promise<void> {
-  if (await getOpenSyncConflict(context, event.id, participant.id)) {
+  const { userId, actorName } = context;
+  const { participant } = record;
+  if (await getOpenCheckInConflict(context, event.id, participant.id)) {
     return;
   }
-  const subjectId = getAttendanceId(event.id, participant.id);
+  const parameters = {
+    name: getFullName(participant),
+    eventName: event.name,
+    staffName: actorName,
+  };
+  const alert = await alertAdministrators(context, record, {
+    kind: 'sync_conflict',
+    event,
+    subjectId: getAttendanceId(event.id, participant.id),
+    reasonCode,
+    getText: ({ t }) => ({
+      title: t('attendance.syncConflict.title', parameters),
+      body: t('attendance.syncConflict.body', parameters),
+    }),
+  });
   const conflict: CheckInConflict = {
-    ...raiseAlert(context, { kind: 'sync_conflict', subjectId, event, participant, reasonCode }),
-    queuedCheckIn: checkIn,
+    ...alert,
+    queuedCheckIn: { checkedInAt, checkedInBy: userId, checkedInByName: actorName },
   };
   context.store.set('alerts', conflict);
   recordAudit(context, {
     entityType: 'alert',
     entityId: conflict.id,
     entityName: conflict.participantName,
-    after: { status: 'open', eventName: event.name, reasonCode, checkedInAt: checkIn.checkedInAt },
-  });
-  const parameters = { name: conflict.participantName, eventName: event.name };
-  createNotifications(context, {
-    userIds: await listAdministratorIds(context),
-    kind: 'alert',
-    refType: 'alert',
-    refId: conflict.id,
-    isUrgent: true,
-    getText: ({ t }) => ({
-      title: t('attendance.syncConflict.title', parameters),
-      body: t('attendance.syncConflict.body', { ...parameters, staffName: context.actorName }),
-    }),
+    participantIds: [participant.id],
+    after: { status: 'open', eventName: event.name, reasonCode, checkedInAt },
   });
 }
 
@@ -74,6 +80,7 @@ export async function resolveSyncConflict(
     entityType: 'alert',
     entityId: alert.id,
     entityName: alert.participantName,
+    participantIds: [alert.participantId],
     before: { status: 'open' },
     after: { status: 'resolved', resolution },
   });
@@ -86,8 +93,8 @@ export async function resolveCheckInConflict(
   participantId: string,
   resolution: AlertResolution,
 ): Promise<void> {
-  const alert = await getOpenSyncConflict(context, eventId, participantId);
-  if (alert && isCheckInConflict(alert)) {
+  const alert = await getOpenCheckInConflict(context, eventId, participantId);
+  if (alert) {
     await resolveSyncConflict(context, alert, resolution);
   }
 }

@@ -9,7 +9,7 @@ import {
   type NotificationRequest,
 } from '../notifications/create-notifications';
 
-interface GuardianNotification extends Pick<NotificationRequest, 'kind' | 'isUrgent'> {
+interface GuardianNotification extends Pick<NotificationRequest, 'kind' | 'isUrgent' | 'sender'> {
   /** Leaves out the caller, for a change that they made themselves. */
   excludesCaller?: boolean;
   getText: (localiser: Localiser, subject: { names: string; count: number }) => NotificationText;
@@ -28,11 +28,13 @@ export function notifyGuardians(
     .filter(({ userId }) => !excludesCaller || userId !== context.userId);
   for (const [userId, ownLinks] of groupByKey(links, link => link.userId)) {
     const firstNames = ownLinks.map(({ participant }) => participant.firstName);
+    const participantIds = ownLinks.map(({ participant }) => participant.id);
     createNotifications(context, {
       ...options,
       userIds: [userId],
       refType: 'participant',
-      refId: ownLinks[0]?.participant.id ?? '',
+      refId: participantIds[0] ?? '',
+      participantIds,
       getText: localiser =>
         getText(localiser, { names: localiser.formatList(firstNames), count: firstNames.length }),
     });

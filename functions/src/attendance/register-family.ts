@@ -3,7 +3,7 @@ import type { ActionOutput, ParsedInput } from '@kinlatch/domain/actions';
 import type { RegistrationMatch } from '@kinlatch/domain/contracts/attendance';
 import { buildEmptyContacts } from '@kinlatch/domain/entities/contacts';
 import type { Membership } from '@kinlatch/domain/entities/membership';
-import { buildParticipant, getFullName, type Group } from '@kinlatch/domain/entities/participant';
+import { buildParticipant, type Group } from '@kinlatch/domain/entities/participant';
 import { suggestGroup } from '@kinlatch/domain/rules/participant-profile';
 import { createBirthDateSchema } from '@kinlatch/domain/schemas/participants';
 import { HOUR_MS } from '@kinlatch/domain/time';
@@ -11,11 +11,13 @@ import type { ActionContext } from '../actions/context';
 import { parseInput } from '../actions/parse-input';
 import { consumeRateLimit, type RateLimit } from '../actions/rate-limit';
 import { CommittedRefusalError } from '../actions/refusal-error';
+import { auditContact } from '../audit/audit-contact';
 import { recordAudit } from '../audit/record-audit';
 import { saveContacts } from '../contacts/save-contacts';
 import { ensureMembership } from '../members/ensure-membership';
 import { listAdministratorIds } from '../members/list-administrator-ids';
 import { createNotifications } from '../notifications/create-notifications';
+import { writeParticipant } from '../participants/write-participant';
 import { admitParticipants } from './admit-participants';
 import { findRegistrationMatch } from './find-registration-match';
 
@@ -86,19 +88,14 @@ async function createChild(
     memberStatus: guardianMembership?.status ?? null,
   };
   const contact = { ...(emergencyContact ?? adult), id: randomUUID(), priority: 1 };
-  context.store.set('participants', participant);
+  writeParticipant(context, undefined, participant);
   await saveContacts(context, {
     ...buildEmptyContacts(orgId, participant.id),
     guardians: [guardianship],
     emergencyContacts: [contact],
   });
-  for (const [entityType, entityName, after] of [
-    ['participant', getFullName(participant), participant],
-    ['guardian', guardianship.name, guardianship],
-    ['emergencyContact', contact.name, contact],
-  ] as const) {
-    recordAudit(context, { entityType, entityId: after.id, entityName, after });
-  }
+  auditContact(context, participant, { entityType: 'guardian', after: guardianship });
+  auditContact(context, participant, { entityType: 'emergencyContact', after: contact });
   return participant.id;
 }
 

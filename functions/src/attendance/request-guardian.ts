@@ -24,6 +24,7 @@ export async function requestGuardian(
   notifyGuardians(context, [record], {
     kind: 'alert',
     isUrgent: true,
+    sender: { name: context.actorName, phone: null },
     getText: ({ t }, { names }) => ({
       title: t('attendance.guardianRequest.title', { names }),
       body: t('attendance.guardianRequest.body', {
@@ -38,6 +39,7 @@ export async function requestGuardian(
     entityType: 'notification',
     entityId: attendanceId,
     entityName: getFullName(record.participant),
+    participantIds: [record.participant.id],
     after: { eventName, recipientCount: notifiedCount },
   });
   return { notifiedCount };

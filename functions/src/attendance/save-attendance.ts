@@ -38,6 +38,7 @@ export function saveAttendance(
     entityType: 'attendance',
     entityId: after.id,
     entityName: getFullName(participant),
+    participantIds: [participant.id],
     before: before && toAuditSnapshot(before),
     after: after.deletedAt === null ? { ...toAuditSnapshot(after), ...auditDetails } : null,
   });

@@ -2,9 +2,9 @@ import {
   type Attendance,
   buildAttendance,
   type CheckInMethod,
-  getLatestVisit,
 } from '@kinlatch/domain/entities/attendance';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
+import { listFinishedVisits } from '@kinlatch/domain/rules/check-in';
 import type { OrgContext } from '../actions/context';
 import type { ParticipantRecord } from '../contacts/participant-access';
 import { addToPickupCodes } from '../pickup-codes/code-coverage';
@@ -32,7 +32,8 @@ export async function startVisit(context: OrgContext, request: VisitRequest): Pr
       checkedInByName: context.actorName,
       checkInMethod,
       syncedAt: context.now,
-      earlierVisits: isReturning ? [...attendance.earlierVisits, getLatestVisit(attendance)] : [],
+      syncedBy: context.userId,
+      earlierVisits: listFinishedVisits(attendance),
     }),
   });
   await addPresence(context, participant.id, event.id);

@@ -1,7 +1,6 @@
 import type { ActionOutput, ParsedInput } from '@kinlatch/domain/actions';
 import type { UndoResult } from '@kinlatch/domain/contracts/attendance';
 import { type Attendance, buildAttendance } from '@kinlatch/domain/entities/attendance';
-import { isCheckInConflict } from '@kinlatch/domain/entities/check-in-conflict';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { removeDuplicates } from '@kinlatch/domain/lists';
 import { getUndoRefusal, removeLatestVisit, UNDO_WINDOW_MS } from '@kinlatch/domain/rules/check-in';
@@ -12,7 +11,7 @@ import { resolveAlert } from '../alerts/alerts';
 import { hasParticipantAccess, type ParticipantRecord } from '../contacts/participant-access';
 import { removeFromPickupCodes } from '../pickup-codes/code-coverage';
 import { type AttendanceRecord, loadAttendanceRecords } from './attendance-records';
-import { getOpenSyncConflict, resolveSyncConflict } from './check-in-conflicts';
+import { getOpenCheckInConflict, resolveSyncConflict } from './check-in-conflicts';
 import { notifyGuardians } from './notify-guardians';
 import { removePresence } from './presence';
 import { saveAttendance } from './save-attendance';
@@ -39,11 +38,9 @@ async function withdrawOwnConflict(
   eventId: string,
   participantId: string,
 ): Promise<void> {
-  const alert = await getOpenSyncConflict(context, eventId, participantId);
+  const alert = await getOpenCheckInConflict(context, eventId, participantId);
   if (
-    alert &&
-    isCheckInConflict(alert) &&
-    alert.queuedCheckIn.checkedInBy === context.userId &&
+    alert?.queuedCheckIn.checkedInBy === context.userId &&
     context.now - alert.createdAt <= UNDO_WINDOW_MS
   ) {
     await resolveSyncConflict(context, alert, 'dismissed');

@@ -3,6 +3,7 @@ import type { AuditEntry } from '@kinlatch/domain/entities/audit-entry';
 import type { OrgContext } from '../actions/context';
 
 export interface AuditedChange extends Pick<AuditEntry, 'entityType' | 'entityId' | 'entityName'> {
+  participantIds?: string[];
   before?: object | null;
   after?: object | null;
 }
@@ -10,7 +11,7 @@ export interface AuditedChange extends Pick<AuditEntry, 'entityType' | 'entityId
 /** Adds an audit entry to the current transaction. `before` and `after` must hold no PIN, token or medical note. */
 export function recordAudit(
   context: OrgContext,
-  { before, after, ...entity }: AuditedChange,
+  { participantIds = [], before, after, ...entity }: AuditedChange,
 ): void {
   context.store.set('auditEntries', {
     id: randomUUID(),
@@ -19,6 +20,7 @@ export function recordAudit(
     actorName: context.actorName,
     action: context.action,
     ...entity,
+    participantIds,
     before: before ?? null,
     after: after ?? null,
     at: context.now,

@@ -1,7 +1,11 @@
 import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
 import { isStaffRole } from '@kinlatch/domain/entities/membership';
 import type { Participant } from '@kinlatch/domain/entities/participant';
-import { isRestricted, listActiveGuardianUserIds } from '@kinlatch/domain/rules/collectors';
+import {
+  getMemberIdentity,
+  isRestricted,
+  listActiveGuardianUserIds,
+} from '@kinlatch/domain/rules/collectors';
 import type { ActionContext } from '../actions/context';
 import { RefusalError } from '../actions/refusal-error';
 
@@ -18,7 +22,7 @@ export function hasParticipantAccess(
   contacts: ParticipantContacts,
   relations: readonly ParticipantRelation[],
 ): boolean {
-  const { userId, role, displayName, phone } = membership;
+  const { userId, role } = membership;
   const heldRelations: Record<ParticipantRelation, boolean> = {
     admin: role === 'admin',
     staff: isStaffRole(role),
@@ -26,7 +30,7 @@ export function hasParticipantAccess(
   };
   return (
     relations.some(relation => heldRelations[relation]) &&
-    !isRestricted(contacts, { userId, name: displayName, phone }, today)
+    !isRestricted(contacts, getMemberIdentity(membership), today)
   );
 }
 

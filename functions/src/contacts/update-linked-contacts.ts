@@ -1,8 +1,9 @@
-import type { CollectorRecord, ParticipantContacts } from '@kinlatch/domain/entities/contacts';
+import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
+import type { Collector } from '@kinlatch/domain/rules/collectors';
 import type { OrgContext } from '../actions/context';
 import { saveContacts } from './save-contacts';
 
-type RecordChanges = Partial<CollectorRecord>;
+type RecordChanges = Partial<Collector>;
 
 /** The contacts of every participant for whom `userId` is a guardian or a pickup contact. */
 export function listLinkedContacts(
@@ -18,10 +19,10 @@ export function listLinkedContacts(
 export async function updateLinkedContacts(
   context: OrgContext,
   userId: string,
-  changes: RecordChanges | ((record: CollectorRecord) => RecordChanges),
+  changes: RecordChanges | ((record: Collector) => RecordChanges),
 ): Promise<void> {
   const getChanges = typeof changes === 'function' ? changes : (): RecordChanges => changes;
-  const applyChanges = <Item extends CollectorRecord>(record: Item): Item =>
+  const applyChanges = <Item extends Collector>(record: Item): Item =>
     record.userId === userId ? { ...record, ...getChanges(record) } : record;
   for (const contacts of await listLinkedContacts(context, userId)) {
     await saveContacts(context, {

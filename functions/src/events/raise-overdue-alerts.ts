@@ -39,6 +39,7 @@ async function notifyAdministrators(
     kind: 'alert',
     refType: 'alert',
     refId: alert.id,
+    participantIds: [alert.participantId],
     isUrgent: true,
     getText: ({ t }) => ({
       title: t('events.overdue.title', { count: overdueCount }),

@@ -9,6 +9,7 @@ export function auditPassDisclosure(context: OrgContext, pass: PickupPass): void
     entityType: 'pickupCode',
     entityId: pass.id,
     entityName: pass.collectorName,
+    participantIds: pass.children.map(({ id }) => id),
     after: { eventName: pass.eventName, participantNames: pass.children.map(getFullName) },
   });
 }

@@ -1,18 +1,21 @@
 import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
-import { isRestricted, listAuthorisedCollectors } from '@kinlatch/domain/rules/collectors';
+import {
+  getMemberIdentity,
+  isRestricted,
+  listAuthorisedCollectors,
+} from '@kinlatch/domain/rules/collectors';
 import type { ActionContext } from '../actions/context';
 import type { ParticipantRecord } from '../contacts/participant-access';
 import { listLinkedContacts } from '../contacts/update-linked-contacts';
 
 /** True when the caller may collect the participant today, as a guardian or a pickup contact. */
 export function isAuthorisedCaller(
-  { membership, today }: ActionContext,
+  { membership, userId, today }: ActionContext,
   contacts: ParticipantContacts,
 ): boolean {
-  const { userId, displayName, phone } = membership;
   return (
     listAuthorisedCollectors(contacts, today).some(collector => collector.userId === userId) &&
-    !isRestricted(contacts, { userId, name: displayName, phone }, today)
+    !isRestricted(contacts, getMemberIdentity(membership), today)
   );
 }
 

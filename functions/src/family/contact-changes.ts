@@ -1,11 +1,10 @@
 import type { PickupContact } from '@kinlatch/domain/entities/contacts';
 import { getMembershipId } from '@kinlatch/domain/entities/membership';
-import { getFullName } from '@kinlatch/domain/entities/participant';
 import { groupByKey, removeDuplicates, upsertById } from '@kinlatch/domain/lists';
 import { listUserIds } from '@kinlatch/domain/rules/collectors';
 import type { ActionContext } from '../actions/context';
 import { notifyGuardians } from '../attendance/notify-guardians';
-import { recordAudit } from '../audit/record-audit';
+import { auditContact } from '../audit/audit-contact';
 import { getAccessibleParticipant, type ParticipantRecord } from '../contacts/participant-access';
 import { saveContacts } from '../contacts/save-contacts';
 import { listLinkedContacts } from '../contacts/update-linked-contacts';
@@ -61,13 +60,10 @@ async function storeChange(context: ActionContext, change: ContactChange): Promi
     const subject = { subjectType: 'contact', subjectId: participant.id } as const;
     await applyPhotoChange(context, subject, contact.photoId, { kind: 'remove' });
   }
-  const participantName = getFullName(participant);
-  recordAudit(context, {
+  auditContact(context, participant, {
     entityType: 'pickupContact',
-    entityId: contact.id,
-    entityName: contact.name,
-    before: previous && { ...previous, participantName },
-    after: isRemoval ? null : { ...contact, participantName },
+    before: previous,
+    after: isRemoval ? undefined : contact,
   });
 }
 

@@ -33,6 +33,7 @@ export async function createArrivalReminder(
     kind: 'arrival',
     refType: 'event',
     refId: event.id,
+    participantIds: participants.map(({ id }) => id),
     getText: ({ t, formatList }) => ({
       title: t(`family.arrival.${trigger}Title`, { eventName: event.name }),
       body: t('family.arrival.body', { names: formatList(firstNames) }),

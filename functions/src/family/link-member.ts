@@ -1,8 +1,7 @@
 import type { ParsedInput } from '@kinlatch/domain/actions';
 import type { PickupContact } from '@kinlatch/domain/entities/contacts';
 import type { Membership } from '@kinlatch/domain/entities/membership';
-import { getPhoneSuffix } from '@kinlatch/domain/phone';
-import { isSameName } from '@kinlatch/domain/text';
+import { isAnotherMember } from '@kinlatch/domain/rules/member-links';
 import { DAY_MS } from '@kinlatch/domain/time';
 import type { ActionContext } from '../actions/context';
 import { consumeRateLimit, type RateLimit } from '../actions/rate-limit';
@@ -16,15 +15,6 @@ const GUARDIAN_LINK_LIMIT: RateLimit = {
   name: 'contactLinks',
   windows: [{ maxCount: 20, durationMs: DAY_MS }],
 };
-
-/** A member who has joined is never asked for a phone suffix, so a mistyped email must be caught here. */
-function isAnotherPerson(member: Membership, { name, phone }: Input): boolean {
-  return (
-    member.phone !== null &&
-    getPhoneSuffix(member.phone) !== getPhoneSuffix(phone) &&
-    !isSameName(member.displayName, name)
-  );
-}
 
 /** The membership for a pickup contact's email, which is invited if it has none. Null without an email. */
 export async function linkMember(
@@ -46,7 +36,7 @@ export async function linkMember(
     role: 'pickup_contact',
     isLinkedToParticipant: true,
   });
-  if (isNewLink && isAnotherPerson(member, input)) {
+  if (isNewLink && isAnotherMember(member, input)) {
     throw new CommittedRefusalError(
       'contact_email_mismatch',
       `the email of pickup contact ${input.id} belongs to a member with another name and phone`,

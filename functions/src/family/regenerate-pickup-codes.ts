@@ -36,12 +36,14 @@ function replaceCode(
   attendanceId: string,
   { collector, collectorId, code: previous }: CollectorCode,
 ): PickupCode {
+  const { participantId } = parseAttendanceId(attendanceId);
   const attendanceIds = removeDuplicates([...(previous?.attendanceIds ?? []), attendanceId]);
   const code = issueToken(context, { event, collector, collectorId, attendanceIds, previous });
   recordAudit(context, {
     entityType: 'pickupCode',
     entityId: code.id,
     entityName: collector.name,
+    participantIds: [participantId],
     before: previous && {
       eventName: event.name,
       expiresAt: previous.expiresAt,
@@ -54,7 +56,7 @@ function replaceCode(
       userIds: [collectorId],
       kind: 'pickup',
       refType: 'participant',
-      refId: parseAttendanceId(attendanceId).participantId,
+      refId: participantId,
       getText: ({ t }) => ({
         title: t('family.passReplaced.title'),
         body: t('family.passReplaced.body', { eventName: event.name }),

@@ -3,7 +3,11 @@ import type { ParsedInput } from '@kinlatch/domain/actions';
 import type { PickupContact } from '@kinlatch/domain/entities/contacts';
 import type { Membership } from '@kinlatch/domain/entities/membership';
 import { isPresent } from '@kinlatch/domain/lists';
-import { isRestricted, type PersonIdentity } from '@kinlatch/domain/rules/collectors';
+import {
+  getMemberIdentity,
+  isRestricted,
+  type PersonIdentity,
+} from '@kinlatch/domain/rules/collectors';
 import type { PhotoChange } from '@kinlatch/domain/schemas/fields';
 import { isSameName } from '@kinlatch/domain/text';
 import type { ActionContext } from '../actions/context';
@@ -34,7 +38,7 @@ function assertUnrestricted(
   const { contacts } = record;
   const identities = [
     { name, phone, userId: null },
-    member && { ...member, name: member.displayName },
+    member && getMemberIdentity(member),
     findPickupContact(record, id),
   ];
   if (identities.some(identity => identity && isRestricted(contacts, identity, today))) {
@@ -114,6 +118,9 @@ export async function savePickupContact(context: ActionContext, input: Input): P
       memberStatus: member?.status ?? null,
       active: true,
       addedBy: context.userId,
+      isAccepted: storedContacts.some(
+        stored => stored.isAccepted && stored.userId === member?.userId,
+      ),
       photoId: await applyPhotoChange(
         context,
         { subjectType: 'contact', subjectId: record.participant.id },

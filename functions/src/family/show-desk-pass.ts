@@ -14,8 +14,9 @@ import { getOpenAttendance, getUnjoinedGuardianCodes } from './open-attendance';
 const DISPLAY_WINDOW_MS = 10 * MINUTE_MS;
 
 /**
- * The window opens at the check-in for whoever checked in every participant on the code, and
- * when the token is issued for an administrator. Returns null outside it.
+ * For whoever opened the visit of every participant on the code, the window opens when the check-in
+ * reaches the server, since no pass exists earlier. For an administrator it opens when the token is
+ * issued. Returns null outside the window.
  */
 async function loadDeskPass(
   context: ActionContext,
@@ -26,9 +27,9 @@ async function loadDeskPass(
   const hasAccess = entries.every(({ contacts }) =>
     hasParticipantAccess(context, contacts, ['staff']),
   );
-  const hasCheckedInAll = entries.every(entry => entry.attendance.checkedInBy === context.userId);
+  const hasCheckedInAll = entries.every(entry => entry.attendance.syncedBy === context.userId);
   const windowStarts = [
-    hasCheckedInAll ? attendance.checkedInAt : null,
+    hasCheckedInAll ? attendance.syncedAt : null,
     context.membership.role === 'admin' ? code.issuedAt : null,
   ];
   const visibleUntil = Math.max(...windowStarts.filter(isPresent)) + DISPLAY_WINDOW_MS;

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
 import { getMembershipId } from '@kinlatch/domain/entities/membership';
-import type { ImportedAdult, RowResult } from '@kinlatch/domain/entities/roster-import';
+import type {
+  ImportedAdult,
+  ImportNotice,
+  RowResult,
+} from '@kinlatch/domain/entities/roster-import';
 import { upsertById } from '@kinlatch/domain/lists';
 import { listUnrestrictedGuardians } from '@kinlatch/domain/rules/collectors';
+import { isAnotherMember } from '@kinlatch/domain/rules/member-links';
 import { upsertGuardian } from '@kinlatch/domain/rules/participant-contacts';
 import type { OrgContext } from '../actions/context';
 import { checkRateLimit } from '../actions/rate-limit';
@@ -68,6 +73,19 @@ async function canSendInvitation(context: OrgContext): Promise<boolean> {
   }
 }
 
+/** One notice for each guardian who stays unlinked because their email belongs to another person. */
+export function listEmailMismatches(
+  guardians: readonly ImportedAdult[],
+  members: MembersByEmail,
+): ImportNotice[] {
+  return guardians.flatMap(guardian => {
+    const member = members.get(guardian.email ?? '');
+    return member && isAnotherMember(member, guardian)
+      ? [{ code: 'email_mismatch', name: guardian.name, value: member.email }]
+      : [];
+  });
+}
+
 interface LinkRequest {
   emails: readonly string[];
   members: MembersByEmail;
@@ -76,7 +94,7 @@ interface LinkRequest {
 
 type LinkResult = { contacts: ParticipantContacts } & Pick<
   RowResult,
-  'invitedCount' | 'hasDeferredInvitation'
+  'invitedCount' | 'hasDeferredInvitation' | 'notices'
 >;
 
 /** Links the guardians who have one of `emails` to their membership. Anyone invited joins `members`. */
@@ -85,11 +103,21 @@ export async function linkGuardians(
   contacts: ParticipantContacts,
   { emails, members, sendsInvitations }: LinkRequest,
 ): Promise<LinkResult> {
-  const result = { contacts, invitedCount: 0, hasDeferredInvitation: false };
+  const result: LinkResult = {
+    contacts,
+    invitedCount: 0,
+    hasDeferredInvitation: false,
+    notices: [],
+  };
   for (const email of emails) {
     const [guardian, ...namesakes] = contacts.guardians.filter(other => other.email === email);
     const isMember = members.has(email);
     if (guardian?.userId !== null || namesakes.length > 0 || !(isMember || sendsInvitations)) {
+      continue;
+    }
+    const [mismatch] = listEmailMismatches([guardian], members);
+    if (mismatch) {
+      result.notices.push(mismatch);
       continue;
     }
     if (!isMember && !(await canSendInvitation(context))) {

@@ -125,7 +125,7 @@ export async function importRow(
   const withGuardians = additions.guardians.reduce(addGuardian, record.contacts);
   const withAdults = additions.emergencyContacts.reduce(addEmergencyContact, withGuardians);
   const emails = child.guardians.map(adult => (isRestricted(adult) ? null : adult.email));
-  const { contacts, ...invitations } = await linkGuardians(
+  const { contacts, notices, ...invitations } = await linkGuardians(
     context,
     state.usesGuardianAsEmergencyContact ? fillEmergencyContact(withAdults, today) : withAdults,
     { ...state, emails: emails.filter(isPresent) },
@@ -137,7 +137,10 @@ export async function importRow(
   return {
     rowNumber,
     outcome: stored ? updateOutcome : 'added',
-    notices: restrictedAdults.map(({ name }) => ({ code: 'restricted_adult', name })),
+    notices: [
+      ...restrictedAdults.map(({ name }) => ({ code: 'restricted_adult' as const, name })),
+      ...notices,
+    ],
     ...invitations,
   };
 }

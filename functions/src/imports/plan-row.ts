@@ -15,6 +15,7 @@ import {
   getAdditions,
   mergeDetails,
 } from './child-details';
+import { listEmailMismatches } from './import-contacts';
 import { getChildKey, type KnownChild, type RosterIndex } from './roster-index';
 
 interface Match {
@@ -83,6 +84,7 @@ export function planRow(index: RosterIndex, row: ChildRow): PlannedRow | ImportR
   const notices: ImportNotice[] = [
     ...row.notices,
     ...restrictedAdults.map(adult => ({ code: 'restricted_adult' as const, name: adult.name })),
+    ...listEmailMismatches(additions.guardians, index.members),
     ...(merged.guardians.length === 0 ? [{ code: 'no_guardian' as const }] : []),
   ];
   if (!match) {

@@ -2,7 +2,7 @@ import type { PickupRestriction } from '@kinlatch/domain/entities/contacts';
 import type { Membership } from '@kinlatch/domain/entities/membership';
 import type { ImportedAdult } from '@kinlatch/domain/entities/roster-import';
 import { isPresent } from '@kinlatch/domain/lists';
-import type { PersonIdentity } from '@kinlatch/domain/rules/collectors';
+import { getMemberIdentity, type PersonIdentity } from '@kinlatch/domain/rules/collectors';
 import { getNameKey } from '@kinlatch/domain/text';
 
 export type MembersByEmail = Map<string, Membership>;
@@ -19,7 +19,7 @@ export function createRestrictionMatcher(
   const restrictedKeys = new Set(restrictions.flatMap(listIdentityKeys));
   return adult => {
     const member = adult.email === null ? undefined : members.get(adult.email);
-    return [{ ...adult, userId: null }, member && { ...member, name: member.displayName }]
+    return [{ ...adult, userId: null }, member && getMemberIdentity(member)]
       .filter(isPresent)
       .flatMap(listIdentityKeys)
       .some(key => restrictedKeys.has(key));

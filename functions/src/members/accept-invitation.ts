@@ -7,13 +7,13 @@ import {
 } from '@kinlatch/domain/entities/membership';
 import { getFullName } from '@kinlatch/domain/entities/participant';
 import { getPhoneSuffix } from '@kinlatch/domain/phone';
-import { listCollectors } from '@kinlatch/domain/rules/collectors';
+import { isPickupContact, listCollectors } from '@kinlatch/domain/rules/collectors';
 import type { AccountContext, ActionContext } from '../actions/context';
 import { CommittedRefusalError, RefusalError } from '../actions/refusal-error';
 import { listLinkedContacts, updateLinkedContacts } from '../contacts/update-linked-contacts';
 import { createNotifications } from '../notifications/create-notifications';
 import { saveMembership } from './ensure-membership';
-import { createInviteeContext } from './get-membership';
+import { createMemberContext } from './get-membership';
 import { listAdministratorIds } from './list-administrator-ids';
 import { unlinkContactRecords } from './unlink-contact-records';
 
@@ -59,6 +59,7 @@ async function unlinkUnverifiedRecords(context: ActionContext, phoneSuffix: stri
       kind: 'general',
       refType: 'participant',
       refId: participant.id,
+      participantIds: [participant.id],
       getText: ({ t }) => ({
         title: t('members.unlinked.title', parameters),
         body: t('members.unlinked.body', parameters),
@@ -71,7 +72,7 @@ export async function acceptInvitation(
   accountContext: AccountContext,
   { phoneSuffix }: ParsedInput<'acceptInvitation'>,
 ): Promise<void> {
-  const context = await createInviteeContext(accountContext);
+  const context = await createMemberContext(accountContext);
   const { membership, userId, now } = context;
   if (membership.status === 'active') {
     return;
@@ -101,6 +102,9 @@ export async function acceptInvitation(
   });
   if (phone !== null) {
     await unlinkUnverifiedRecords(context, getPhoneSuffix(phone));
-    await updateLinkedContacts(context, userId, { memberStatus: 'active' });
+    await updateLinkedContacts(context, userId, record => ({
+      memberStatus: 'active',
+      ...(isPickupContact(record) && { isAccepted: true }),
+    }));
   }
 }

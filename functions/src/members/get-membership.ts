@@ -34,7 +34,7 @@ export function assertInvited({ userId, status }: Membership): void {
 }
 
 /** Verifies the client's `orgId` against the caller's own membership, which may have any status. */
-export async function createInviteeContext(context: AccountContext): Promise<ActionContext> {
+export async function createMemberContext(context: AccountContext): Promise<ActionContext> {
   const { store, orgId, userId, action } = context;
   if (orgId === null) {
     throw new RefusalError('invalid_input', `${action} requires orgId, received null`);
@@ -46,7 +46,7 @@ export async function createInviteeContext(context: AccountContext): Promise<Act
   if (!organisation || !membership) {
     throw new RefusalError(
       'forbidden',
-      `user ${userId} has no invitation to organisation ${orgId}`,
+      `user ${userId} has no membership in organisation ${orgId}`,
     );
   }
   return { ...createOrgContext(context, organisation, membership.displayName), membership };

@@ -1,7 +1,7 @@
 import type { ParsedInput } from '@kinlatch/domain/actions';
 import type { Membership } from '@kinlatch/domain/entities/membership';
 import type { AccountContext, ActionContext, OrgContext } from '../actions/context';
-import { assertInvited, createInviteeContext, getMembership } from './get-membership';
+import { assertInvited, createMemberContext, getMembership } from './get-membership';
 import { removeMembership } from './remove-membership';
 
 /** Deleting the invitee's notifications stops those that are still waiting for delivery. */
@@ -22,6 +22,6 @@ export async function withdrawInvitation(
 }
 
 export async function declineInvitation(accountContext: AccountContext): Promise<void> {
-  const context = await createInviteeContext(accountContext);
+  const context = await createMemberContext(accountContext);
   await removeInvitation(context, context.membership);
 }

@@ -1,9 +1,9 @@
 import type { CollectorRecord } from '@kinlatch/domain/entities/contacts';
 import type { Membership } from '@kinlatch/domain/entities/membership';
-import { getFullName, type Participant } from '@kinlatch/domain/entities/participant';
+import type { Participant } from '@kinlatch/domain/entities/participant';
 import { isPickupContact, listCollectors } from '@kinlatch/domain/rules/collectors';
 import type { OrgContext } from '../actions/context';
-import { recordAudit } from '../audit/record-audit';
+import { auditContact } from '../audit/audit-contact';
 import { saveContacts } from '../contacts/save-contacts';
 import { listLinkedContacts } from '../contacts/update-linked-contacts';
 import { copyRestrictionsToRecords } from '../organisations/preserve-restrictions';
@@ -47,10 +47,8 @@ export async function unlinkContactRecords(
     const participant = await context.store.getOrRefuse('participants', contacts.id);
     participants.push(participant);
     for (const record of records) {
-      recordAudit(context, {
+      auditContact(context, participant, {
         entityType: isPickupContact(record) ? 'pickupContact' : 'guardian',
-        entityId: record.id,
-        entityName: `${record.name} · ${getFullName(participant)}`,
         before: record,
         after: unlinkRecord(record),
       });

@@ -22,7 +22,8 @@ export async function updateMembership(
     return;
   }
   await assertNotLastAdministrator(context, before);
-  saveMembership(context, before, after);
+  const leavesStaff = isActiveStaff(before) && !isActiveStaff(after);
+  saveMembership(context, before, leavesStaff ? { ...after, staffEndedAt: context.now } : after);
 
   if (after.status !== before.status) {
     await updateLinkedContacts(context, userId, { memberStatus: after.status });
@@ -30,7 +31,7 @@ export async function updateMembership(
   if (isStaffRole(before.role) && !isStaffRole(after.role)) {
     await removeFromTeams(context, userId);
   }
-  if (isActiveStaff(before) && !isActiveStaff(after)) {
+  if (leavesStaff) {
     await reopenUpcomingDuties(context, userId);
   }
 }

@@ -12,6 +12,7 @@ import { createLocaliser, type Localiser } from '../i18n/localiser';
 
 export interface NotificationRequest extends Pick<UserNotification, 'kind' | 'refType' | 'refId'> {
   userIds: readonly string[];
+  participantIds?: string[];
   isUrgent?: boolean;
   /** Stores the notification as read and never delivers it. */
   isSilent?: boolean;
@@ -38,6 +39,7 @@ export function createNotifications(context: OrgContext, request: NotificationRe
       kind,
       refType,
       refId,
+      participantIds: request.participantIds ?? [],
       ...text,
       translations,
       isUrgent: request.isUrgent ?? false,

@@ -6,6 +6,7 @@ import { listLinkedContacts } from '../contacts/update-linked-contacts';
 import type { Dependencies } from '../dependencies';
 import { processDocuments } from '../jobs/process-documents';
 import { removeMembership } from '../members/remove-membership';
+import { deleteEmptyOrganisation, isOrganisationEmpty } from './delete-empty-organisation';
 
 /** Ignores invited, suspended and restricted guardians, to whom a refusal would reveal where a child is. */
 async function assertNoChildCheckedIn(context: OrgContext): Promise<void> {
@@ -26,6 +27,10 @@ async function assertNoChildCheckedIn(context: OrgContext): Promise<void> {
 async function leaveOrganisation(context: AccountContext, membership: Membership): Promise<void> {
   const organisation = await context.store.getOrRefuse('organisations', membership.orgId);
   const orgContext = createOrgContext(context, organisation, membership.displayName);
+  if (membership.role === 'admin' && (await isOrganisationEmpty(orgContext))) {
+    await deleteEmptyOrganisation(orgContext);
+    return;
+  }
   await assertNoChildCheckedIn(orgContext);
   await removeMembership(orgContext, membership);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ParticipantContacts, PickupRestriction } from '@kinlatch/domain/entities/contacts';
 import { upsertById } from '@kinlatch/domain/lists';
 import {
+  getMemberIdentity,
   listActiveRestrictions,
   listCollectors,
   matchesRestriction,
@@ -40,6 +41,7 @@ async function saveRestrictions(
       entityType: 'restriction',
       entityId: after.id,
       entityName: after.name,
+      participantIds: [contacts.id],
       before: contacts.restrictions.find(({ id }) => id === after.id),
       after,
     });
@@ -53,10 +55,7 @@ function buildLinkedRestrictions(
   { membership, userId, today }: ActionContext,
   contacts: ParticipantContacts,
 ): PickupRestriction[] {
-  const identities = [
-    { userId, name: membership.displayName, phone: membership.phone },
-    ...listOwnRecords(contacts, userId),
-  ];
+  const identities = [getMemberIdentity(membership), ...listOwnRecords(contacts, userId)];
   const restrictions = listActiveRestrictions(contacts, today);
   const linkedEndDates = restrictions
     .filter(restriction => restriction.userId === userId)

@@ -1,6 +1,7 @@
 import type { ParsedInput } from '@kinlatch/domain/actions';
 import type { CollectorRecord } from '@kinlatch/domain/entities/contacts';
 import type { Membership } from '@kinlatch/domain/entities/membership';
+import { type Collector, isPickupContact } from '@kinlatch/domain/rules/collectors';
 import type { ActionContext } from '../actions/context';
 import { RefusalError } from '../actions/refusal-error';
 import { listLinkedContacts, updateLinkedContacts } from '../contacts/update-linked-contacts';
@@ -10,10 +11,13 @@ import { linkRestrictionsToCaller } from './preserve-restrictions';
 
 /** A photo that a guardian or an administrator put on the record stays, because staff identify the collector by it. */
 function getRecordChanges(
-  record: CollectorRecord,
+  record: Collector,
   before: Membership,
   after: Membership,
 ): Partial<CollectorRecord> {
+  if (isPickupContact(record) && !record.isAccepted) {
+    return {};
+  }
   const followsMemberPhoto = record.photoId === null || record.photoId === before.photoId;
   return {
     ...(after.displayName !== before.displayName && { name: after.displayName }),

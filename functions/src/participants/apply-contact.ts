@@ -3,7 +3,12 @@ import type {
   Guardianship,
   ParticipantContacts,
 } from '@kinlatch/domain/entities/contacts';
-import { isRestricted, type PersonIdentity } from '@kinlatch/domain/rules/collectors';
+import {
+  getMemberIdentity,
+  isRestricted,
+  type PersonIdentity,
+} from '@kinlatch/domain/rules/collectors';
+import { isAnotherMember } from '@kinlatch/domain/rules/member-links';
 import {
   hasJoined,
   haveCommonGuardian,
@@ -48,7 +53,15 @@ export async function applyGuardian(
           isLinkedToParticipant: true,
         });
   if (member) {
-    assertUnrestricted(context, contacts, { ...member, name: member.displayName });
+    assertUnrestricted(context, contacts, getMemberIdentity(member));
+  }
+
+  const knownUserIds = [stored?.userId, context.userId];
+  if (member && !knownUserIds.includes(member.userId) && isAnotherMember(member, input)) {
+    throw new RefusalError(
+      'contact_email_mismatch',
+      `the email of guardian ${input.id} belongs to a member with another name and phone`,
+    );
   }
 
   const guardian: Guardianship = {

@@ -17,6 +17,7 @@ export async function getMedicalNotes(
     entityType: 'medicalNotes',
     entityId: participantId,
     entityName: getFullName(participant),
+    participantIds: [participantId],
   });
   return { medicalNotes: await readMedicalNotes(context, participantId) };
 }

@@ -87,6 +87,7 @@ export async function writeMedicalNotes(
     entityType: 'medicalNotes',
     entityId: participantId,
     entityName: getFullName(participant),
+    participantIds: [participantId],
     before: { hasMedicalNotes: participant.hasMedicalNotes },
     after: { hasMedicalNotes },
   });

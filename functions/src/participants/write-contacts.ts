@@ -1,14 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
-import { getFullName, type Participant } from '@kinlatch/domain/entities/participant';
+import type { Participant } from '@kinlatch/domain/entities/participant';
 import type { OrgContext } from '../actions/context';
-import { type AuditedChange, recordAudit } from '../audit/record-audit';
+import {
+  auditContact,
+  type AuditedContactChange,
+  type ContactRecord,
+} from '../audit/audit-contact';
 import { saveContacts } from '../contacts/save-contacts';
-
-interface ContactRecord {
-  id: string;
-  name: string;
-}
 
 const CONTACT_LISTS = [
   { listName: 'guardians', entityType: 'guardian' },
@@ -18,18 +17,15 @@ const CONTACT_LISTS = [
 ] as const;
 
 function listContactChanges(
-  participant: Participant,
   before: ParticipantContacts | undefined,
   after: ParticipantContacts,
-): AuditedChange[] {
+): AuditedContactChange[] {
   return CONTACT_LISTS.flatMap(({ listName, entityType }) => {
     const previous: ContactRecord[] = before?.[listName] ?? [];
     const current: ContactRecord[] = after[listName];
     const removed = previous.filter(({ id }) => !current.some(record => record.id === id));
-    return [...current, ...removed].map(({ id, name }) => ({
+    return [...current, ...removed].map(({ id }) => ({
       entityType,
-      entityId: id,
-      entityName: `${name} · ${getFullName(participant)}`,
       before: previous.find(record => record.id === id),
       after: current.find(record => record.id === id),
     }));
@@ -43,10 +39,10 @@ export async function writeContacts(
   before: ParticipantContacts | undefined,
   after: ParticipantContacts,
 ): Promise<void> {
-  const changes = listContactChanges(participant, before, after);
+  const changes = listContactChanges(before, after);
   if (before && changes.length === 0) {
     return;
   }
   await saveContacts(context, after);
-  changes.forEach(change => recordAudit(context, change));
+  changes.forEach(change => auditContact(context, participant, change));
 }

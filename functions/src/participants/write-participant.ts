@@ -17,6 +17,7 @@ export function writeParticipant(
     entityType: 'participant',
     entityId: after.id,
     entityName: getFullName(after),
+    participantIds: [after.id],
     before,
     after,
   });

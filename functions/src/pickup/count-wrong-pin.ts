@@ -1,11 +1,12 @@
 import type { PickupRefusal } from '@kinlatch/domain/contracts/pickup-verification';
+import { getAttendanceEvent } from '@kinlatch/domain/entities/attendance';
 import { getFullName } from '@kinlatch/domain/entities/participant';
 import { MAX_PIN_TRIES, type PickupCode } from '@kinlatch/domain/entities/pickup';
 import type { OrgContext } from '../actions/context';
 import { CommittedRefusalError } from '../actions/refusal-error';
+import { alertAdministrators } from '../alerts/alert-administrators';
 import { notifyGuardians } from '../attendance/notify-guardians';
 import { recordAudit } from '../audit/record-audit';
-import { alertAdministrators } from './alert-administrators';
 import { type AttendanceRecord, toParticipantReference } from './pickup-refusal';
 
 async function reportLock(context: OrgContext, record: AttendanceRecord): Promise<void> {
@@ -17,6 +18,7 @@ async function reportLock(context: OrgContext, record: AttendanceRecord): Promis
   };
   await alertAdministrators(context, record, {
     kind: 'locked_code',
+    event: getAttendanceEvent(attendance),
     subjectId: attendance.id,
     getText: ({ t }) => ({
       title: t('pickup.lockAlert.title', parameters),
@@ -50,6 +52,7 @@ export async function countWrongPin(
     entityType: 'pickupCode',
     entityId: record.attendance.id,
     entityName: getFullName(record.participant),
+    participantIds: [record.participant.id],
     after: { eventName: record.attendance.eventName, failedTries, isLocked },
   });
   if (isLocked) {

@@ -22,6 +22,7 @@ async function restoreAccess(context: OrgContext, participantId: string): Promis
       entityType: 'restriction',
       entityId: participantId,
       entityName: getFullName(participant),
+      participantIds: [participantId],
     });
   }
 }

@@ -3,6 +3,7 @@ import type { OverrideConflictCode } from '@kinlatch/domain/contracts/pickup';
 import {
   type Attendance,
   buildAttendance,
+  getAttendanceEvent,
   getAttendanceId,
 } from '@kinlatch/domain/entities/attendance';
 import { getFullName } from '@kinlatch/domain/entities/participant';
@@ -11,10 +12,11 @@ import { isRestrictedName } from '@kinlatch/domain/rules/collectors';
 import { getCheckInOpensAt } from '@kinlatch/domain/rules/event-schedule';
 import type { ActionContext } from '../actions/context';
 import { CommittedRefusalError, RefusalError } from '../actions/refusal-error';
+import { alertAdministrators } from '../alerts/alert-administrators';
 import { recordAudit } from '../audit/record-audit';
 import { hasParticipantAccess } from '../contacts/participant-access';
+import { countFormerStaffAlert, isRecentFormerStaff } from '../members/former-staff';
 import type { DocumentStore } from '../store/document-store';
-import { alertAdministrators } from './alert-administrators';
 import { applyOverride, assertCollectorUnrestricted } from './apply-override';
 import { prefetchRelease } from './end-visits';
 import { type AttendanceRecord, createReleasedRefusal } from './pickup-refusal';
@@ -96,6 +98,7 @@ async function reportConflict(
     entityType: 'alert',
     entityId: attendance.id,
     entityName: name,
+    participantIds: [participant.id],
     after: {
       eventName: attendance.eventName,
       reasonCode: conflictCode,
@@ -107,6 +110,7 @@ async function reportConflict(
   const parameters = { name, collectorName, reason, staffName: context.actorName };
   await alertAdministrators(context, record, {
     kind: 'sync_conflict',
+    event: getAttendanceEvent(attendance),
     subjectId: attendance.id,
     reasonCode: conflictCode,
     getText: ({ t }) => ({
@@ -148,6 +152,15 @@ export async function overrideRelease(context: ActionContext, input: Input): Pro
   }
   await applyOverride(context, record, input, releasedAt);
 }
+
+overrideRelease.beforeRefusal = async (context: ActionContext, input: Input): Promise<void> => {
+  if (input.deviceReleasedAt !== null && isRecentFormerStaff(context)) {
+    await countFormerStaffAlert(context);
+    const record = await loadRecord(context.store, input);
+    await reportConflict(context, record, input, 'override_without_role');
+    throw new CommittedRefusalError('forbidden', `user ${context.userId} is not active staff`);
+  }
+};
 
 overrideRelease.prefetch = (store: DocumentStore, input: Input): Promise<unknown> =>
   prefetchRelease(store, getAttendanceId(input.eventId, input.participantId));

@@ -37,6 +37,7 @@ export function saveOverrideRequest(
     entityType: 'overrideRequest',
     entityId: id,
     entityName: participantName,
+    participantIds: [participantId],
     before,
     after,
   });

@@ -29,6 +29,7 @@ export async function removeRestriction(
     entityType: 'restriction',
     entityId: id,
     entityName: getFullName(participant),
+    participantIds: [participantId],
     before,
   });
 }

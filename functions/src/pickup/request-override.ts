@@ -1,9 +1,10 @@
 import type { ParsedInput } from '@kinlatch/domain/actions';
+import { getAttendanceEvent } from '@kinlatch/domain/entities/attendance';
 import { getFullName } from '@kinlatch/domain/entities/participant';
 import { OVERRIDE_REQUEST_LIFETIME_MS } from '@kinlatch/domain/entities/pickup';
 import type { ActionContext } from '../actions/context';
 import { RefusalError } from '../actions/refusal-error';
-import { alertAdministrators } from './alert-administrators';
+import { alertAdministrators } from '../alerts/alert-administrators';
 import { getRequestedVisit } from './apply-override';
 import { closeExpiredRequest, findPendingRequest, saveOverrideRequest } from './override-requests';
 
@@ -42,6 +43,7 @@ export async function requestOverride(
   const parameters = { name, collectorName: input.collectorName, staffName: context.actorName };
   await alertAdministrators(context, record, {
     kind: 'override_request',
+    event: getAttendanceEvent(record.attendance),
     subjectId: input.id,
     getText: ({ t }) => ({
       title: t('pickup.overrideRequested.title', parameters),

@@ -1,9 +1,10 @@
 import type { ParsedInput } from '@kinlatch/domain/actions';
 import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
-import { getMembershipId } from '@kinlatch/domain/entities/membership';
+import { getMembershipId, type Membership } from '@kinlatch/domain/entities/membership';
 import { getFullName } from '@kinlatch/domain/entities/participant';
 import { removeDuplicates, upsertById } from '@kinlatch/domain/lists';
 import {
+  getMemberIdentity,
   listUserIds,
   matchesRestriction,
   type PersonIdentity,
@@ -14,6 +15,7 @@ import {
 } from '@kinlatch/domain/rules/restrictions';
 import type { ActionContext } from '../actions/context';
 import { RefusalError } from '../actions/refusal-error';
+import { auditContact } from '../audit/audit-contact';
 import { recordAudit } from '../audit/record-audit';
 import { getAccessibleParticipant, type ParticipantRecord } from '../contacts/participant-access';
 import { applyPhotoChange } from '../photos/apply-photo-change';
@@ -22,12 +24,12 @@ import { saveRestrictedContacts } from './save-restricted-contacts';
 type Input = ParsedInput<'saveRestriction'>;
 
 function assertNamesOnePerson(
-  { membership: { userId, displayName, phone } }: ActionContext,
+  { membership, userId }: ActionContext,
   contacts: ParticipantContacts,
   identity: PersonIdentity,
 ): void {
   // A restricted administrator could neither remove the restriction nor sign off an override.
-  if (matchesRestriction(identity, { userId, name: displayName, phone })) {
+  if (matchesRestriction(identity, getMemberIdentity(membership))) {
     throw new RefusalError('restriction_on_self', `the restriction matches its author ${userId}`);
   }
   const guardian = findGuardianSharingPhone(contacts, identity);
@@ -62,17 +64,36 @@ async function restrictParticipant(
       deactivatedContacts.includes(contact) ? { ...contact, active: false } : contact,
     ),
   });
-  const entityName = getFullName(participant);
-  recordAudit(context, { entityType: 'restriction', entityId: id, entityName, before, after });
+  recordAudit(context, {
+    entityType: 'restriction',
+    entityId: id,
+    entityName: getFullName(participant),
+    participantIds: [participant.id],
+    before,
+    after,
+  });
   for (const contact of deactivatedContacts) {
-    recordAudit(context, {
+    const deactivated = { ...contact, active: false };
+    auditContact(context, participant, {
       entityType: 'pickupContact',
-      entityId: contact.id,
-      entityName: contact.name,
       before: contact,
-      after: { ...contact, active: false },
+      after: deactivated,
     });
   }
+}
+
+/** A member's profile can have another name or phone than the record that links them to a participant. */
+async function listMatchingMembers(
+  { store, orgId }: ActionContext,
+  records: readonly ParticipantRecord[],
+  identity: PersonIdentity,
+): Promise<Membership[]> {
+  const userIds = records.flatMap(({ contacts }) => contacts.linkedUserIds);
+  const members = await store.getMany(
+    'memberships',
+    userIds.map(userId => getMembershipId(orgId, userId)),
+  );
+  return members.filter(member => matchesRestriction(identity, getMemberIdentity(member)));
 }
 
 export async function saveRestriction(context: ActionContext, input: Input): Promise<void> {
@@ -101,6 +122,7 @@ export async function saveRestriction(context: ActionContext, input: Input): Pro
   const [userId = null] = listUserIds([
     input,
     ...records.flatMap(({ contacts }) => listRestrictedCollectors(contacts, input)),
+    ...(await listMatchingMembers(context, records, input)),
   ]);
   const identity = { name: input.name, phone: input.phone, userId };
   for (const record of records) {

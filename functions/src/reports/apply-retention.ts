@@ -59,6 +59,8 @@ async function applyOrganisationRetention(
   const step = { action: 'applyRetention', orgId, now };
   const cutoff = getRetentionCutoff(now, settings.retentionDays);
 
+  // First, so that erasing a participant has only the records since their archiving to change.
+  const deletedCounts = await deleteExpiredRecords({ firestore, orgId, cutoff });
   for (const { id } of await listExpiredParticipants(createReadStore(firestore, orgId), cutoff)) {
     let page = { hasMore: true };
     while (page.hasMore) {
@@ -68,7 +70,6 @@ async function applyOrganisationRetention(
     }
   }
 
-  const deletedCounts = await deleteExpiredRecords({ firestore, orgId, cutoff });
   if (Object.values(deletedCounts).some(count => count > 0)) {
     await runJobTransaction(dependencies, step, context =>
       recordAudit(context, {

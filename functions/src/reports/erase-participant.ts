@@ -1,8 +1,10 @@
 import { EMPTY_VISIT } from '@kinlatch/domain/entities/attendance';
 import { buildEmptyContacts } from '@kinlatch/domain/entities/contacts';
+import { getMembershipId, isStaffRole } from '@kinlatch/domain/entities/membership';
 import { buildParticipant } from '@kinlatch/domain/entities/participant';
 import type { OrgContext } from '../actions/context';
 import { recordAudit } from '../audit/record-audit';
+import { listLinkedContacts } from '../contacts/update-linked-contacts';
 import { getRetentionCutoff, isParticipantExpired } from './retention-queries';
 
 const ATTENDANCE_PAGE_SIZE = 200;
@@ -33,13 +35,46 @@ async function eraseAttendancePage(
   return attendances.length;
 }
 
+/** The entries keep their actor, action and time until they expire. An empty object stands for an erased snapshot. */
+async function redactAuditEntries({ store }: OrgContext, participantId: string): Promise<void> {
+  const entries = await store.query('auditEntries', {
+    where: [['participantIds', 'array-contains', participantId]],
+  });
+  for (const entry of entries) {
+    store.set('auditEntries', {
+      ...entry,
+      entityName: '',
+      before: entry.before && {},
+      after: entry.after && {},
+    });
+  }
+}
+
+/** A pending invitation that exists only for this participant holds the name and email of one of their contacts. */
+async function deleteUnusedInvitations(context: OrgContext, participantId: string): Promise<void> {
+  const { store, orgId } = context;
+  const contacts = await store.get('participantContacts', participantId);
+  const memberships = await store.getMany(
+    'memberships',
+    (contacts?.linkedUserIds ?? []).map(userId => getMembershipId(orgId, userId)),
+  );
+  const invitations = memberships.filter(
+    ({ status, role }) => status === 'invited' && !isStaffRole(role),
+  );
+  for (const { id, userId } of invitations) {
+    if ((await listLinkedContacts(context, userId)).every(other => other.id === participantId)) {
+      store.delete('memberships', id);
+    }
+  }
+}
+
 async function eraseProfile(context: OrgContext, id: string): Promise<void> {
   const { store, orgId, now } = context;
   const [photos, alerts, overrideRequests, notifications] = await Promise.all([
     store.query('photos', { where: [['subjectId', '==', id]] }),
     store.query('alerts', { where: [['participantId', '==', id]] }),
     store.query('overrideRequests', { where: [['participantId', '==', id]] }),
-    store.query('notifications', { where: [['refId', '==', id]] }),
+    store.query('notifications', { where: [['participantIds', 'array-contains', id]] }),
   ]);
   photos.forEach(photo => store.delete('photos', photo.id));
   alerts.forEach(alert => store.delete('alerts', alert.id));
@@ -80,6 +115,8 @@ export async function eraseParticipantPage(
   }
   const hasMore = (await eraseAttendancePage(context, participantId)) === ATTENDANCE_PAGE_SIZE;
   if (!hasMore) {
+    await redactAuditEntries(context, participantId);
+    await deleteUnusedInvitations(context, participantId);
     await eraseProfile(context, participantId);
   }
   return { hasMore };

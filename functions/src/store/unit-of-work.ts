@@ -54,6 +54,10 @@ export class UnitOfWork {
     return [...this.pendingWrites.keys()];
   }
 
+  hasPendingDeletion(path: string): boolean {
+    return this.pendingWrites.has(path) && this.pendingWrites.get(path) === undefined;
+  }
+
   discardWrites(): void {
     this.pendingWrites.clear();
   }

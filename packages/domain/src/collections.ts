@@ -79,6 +79,10 @@ const COLLECTION_PARENTS: Record<CollectionName, 'root' | 'organisation'> = {
 
 export const COLLECTION_NAMES = Object.keys(COLLECTION_PARENTS) as CollectionName[];
 
+export const ORGANISATION_COLLECTION_NAMES = COLLECTION_NAMES.filter(
+  name => COLLECTION_PARENTS[name] === 'organisation',
+);
+
 export function getCollectionPath(orgId: string | null, name: CollectionName): string {
   if (COLLECTION_PARENTS[name] === 'root') {
     return name;

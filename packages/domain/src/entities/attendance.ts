@@ -17,6 +17,8 @@ export interface Visit {
   checkInMethod: CheckInMethod | null;
   /** Server time at which the check-in was stored. */
   syncedAt: number | null;
+  /** Whose request opened the visit. Unlike `checkedInBy`, an earlier duplicate does not change it. */
+  syncedBy: string | null;
   /** Who confirmed the arrival, or also checked the participant in. */
   confirmedBy: string | null;
   checkedOutAt: number | null;
@@ -42,6 +44,7 @@ export const EMPTY_VISIT: Visit = {
   checkedInByName: null,
   checkInMethod: null,
   syncedAt: null,
+  syncedBy: null,
   confirmedBy: null,
   checkedOutAt: null,
   releasedTo: null,
@@ -84,6 +87,10 @@ export function parseAttendanceId(attendanceId: string): {
 } {
   const [eventId = '', participantId = ''] = attendanceId.split('_');
   return { eventId, participantId };
+}
+
+export function getAttendanceEvent(attendance: Attendance): Pick<OrgEvent, 'id' | 'name'> {
+  return { id: attendance.eventId, name: attendance.eventName };
 }
 
 export function getLatestVisit(attendance: Attendance): Visit {

@@ -33,6 +33,8 @@ export interface AuditEntry extends TenantEntity {
   entityType: AuditEntityType;
   entityId: string;
   entityName: string;
+  /** The participants whom the entry describes, so that retention can remove their details. */
+  participantIds: string[];
   before: object | null;
   after: object | null;
   at: number;

@@ -24,6 +24,11 @@ export interface PickupContact extends CollectorRecord {
   validTo: string | null;
   active: boolean;
   addedBy: string;
+  /**
+   * True once the linked member has accepted an invitation as this contact. Only then does the record
+   * follow their profile, because any guardian can link a member and read the record.
+   */
+  isAccepted: boolean;
 }
 
 export interface EmergencyContact {

@@ -57,7 +57,10 @@ export interface PickupPass {
 }
 
 /** One pickup contact, for all the children whose records of that contact are the same. */
-export interface PickupContactSummary extends Omit<PickupContact, 'userId' | 'addedBy'> {
+export interface PickupContactSummary extends Omit<
+  PickupContact,
+  'userId' | 'addedBy' | 'isAccepted'
+> {
   participantIds: string[];
 }
 

@@ -29,6 +29,8 @@ export interface Membership extends TenantEntity {
   failedPhoneTries: number;
   invitedAt: number;
   acceptedAt: number | null;
+  /** When the member last stopped being active staff. */
+  staffEndedAt: number | null;
 }
 
 export function getMembershipId(orgId: string, userId: string): string {
@@ -74,6 +76,7 @@ export function buildMembership(
     requiresPhoneSuffix: false,
     failedPhoneTries: 0,
     acceptedAt: null,
+    staffEndedAt: null,
     ...fields,
   };
 }

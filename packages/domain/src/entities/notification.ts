@@ -24,6 +24,8 @@ export interface UserNotification extends TenantEntity, NotificationText {
   translations: Partial<Record<Language, NotificationText>>;
   refType: NotificationRefType;
   refId: string;
+  /** The participants whom the text names, so that retention can delete it with them. */
+  participantIds: string[];
   /** Urgent notifications are also sent by email. */
   isUrgent: boolean;
   sender: AnnouncementSender | null;

@@ -76,6 +76,7 @@ export type ImportNoticeCode =
   | 'adult_without_phone'
   | 'invalid_phone'
   | 'invalid_email'
+  | 'email_mismatch'
   | 'restricted_adult'
   | 'allergies_in_notes'
   | 'no_guardian';

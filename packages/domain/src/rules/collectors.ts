@@ -4,6 +4,7 @@ import type {
   PickupContact,
   PickupRestriction,
 } from '../entities/contacts';
+import type { Membership } from '../entities/membership';
 import { isPresent, removeDuplicates } from '../lists';
 import { isSameName } from '../text';
 
@@ -17,6 +18,10 @@ export interface PersonIdentity {
 
 export type CollectorDenial =
   'restricted' | 'suspended' | 'inactive' | 'not_yet_valid' | 'validity_ended';
+
+export function getMemberIdentity({ userId, displayName, phone }: Membership): PersonIdentity {
+  return { userId, name: displayName, phone };
+}
 
 export function isPickupContact(collector: Collector): collector is PickupContact {
   return 'validFrom' in collector;

@@ -1,4 +1,4 @@
-import type { ParticipantContacts, PickupContact } from '../entities/contacts';
+import type { ParticipantContacts } from '../entities/contacts';
 import {
   getChildIdentity,
   type PickupContactList,
@@ -10,7 +10,7 @@ import { normaliseText } from '../text';
 import { isRestricted } from './collectors';
 
 /** Each child has their own copy of a contact's photo, so `photoId` is left out. */
-function getSummaryKey(contact: Omit<PickupContact, 'userId' | 'addedBy'>): string {
+function getSummaryKey(contact: Omit<PickupContactSummary, 'participantIds'>): string {
   const { id, name, phone, relation, email, validFrom, validTo, active } = contact;
   return JSON.stringify([id, name, phone, relation, email, validFrom, validTo, active]);
 }
@@ -24,7 +24,7 @@ export function summarisePickupContacts(
   const summaries = new Map<string, PickupContactSummary>();
   for (const { participant, contacts } of sortedRecords) {
     for (const contact of contacts.pickupContacts) {
-      const { userId, addedBy, ...visibleFields } = contact;
+      const { userId, addedBy, isAccepted, ...visibleFields } = contact;
       const active =
         contact.active &&
         contact.memberStatus !== 'suspended' &&

@@ -1,29 +1,23 @@
-import type { AlertKind } from '@kinlatch/domain/entities/alert';
-import type { ReasonCode } from '@kinlatch/domain/reason-codes';
+import type { OrgAlert } from '@kinlatch/domain/entities/alert';
 import { listActiveRestrictions, listUserIds } from '@kinlatch/domain/rules/collectors';
 import type { OrgContext } from '../actions/context';
-import { raiseAlert } from '../alerts/alerts';
+import type { ParticipantRecord } from '../contacts/participant-access';
 import { listAdministratorIds } from '../members/list-administrator-ids';
 import {
   createNotifications,
   type NotificationRequest,
 } from '../notifications/create-notifications';
-import type { AttendanceRecord } from './pickup-refusal';
+import { type AlertRequest, raiseAlert } from './alerts';
 
-interface AdministratorAlert extends Pick<NotificationRequest, 'getText'> {
-  kind: AlertKind;
-  subjectId: string;
-  reasonCode?: ReasonCode;
-}
+type AdministratorAlert = Omit<AlertRequest, 'participant'> & Pick<NotificationRequest, 'getText'>;
 
 /** Raises an alert and notifies every administrator who is not restricted from the participant. */
 export async function alertAdministrators(
   context: OrgContext,
-  { participant, contacts, attendance }: AttendanceRecord,
+  { participant, contacts }: ParticipantRecord,
   { getText, ...fields }: AdministratorAlert,
-): Promise<void> {
-  const event = { id: attendance.eventId, name: attendance.eventName };
-  const alert = raiseAlert(context, { ...fields, event, participant });
+): Promise<OrgAlert> {
+  const alert = raiseAlert(context, { ...fields, participant });
   const restrictedIds = listUserIds(listActiveRestrictions(contacts, context.today));
   const administratorIds = await listAdministratorIds(context);
   createNotifications(context, {
@@ -31,7 +25,9 @@ export async function alertAdministrators(
     kind: 'alert',
     refType: 'alert',
     refId: alert.id,
+    participantIds: [participant.id],
     isUrgent: true,
     getText,
   });
+  return alert;
 }
