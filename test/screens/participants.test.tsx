@@ -99,11 +99,14 @@ describe('the participant detail', () => {
   let fixture;
 
   beforeAll(async () => {
-    fixture = await createFamilyFixture({ allergies: ['egg'], restrictions: [buildRestriction()] });
+    fixture = await createFamilyFixture({
+      allergies: ['huevo'],
+      restrictions: [buildRestriction()],
+    });
     await fixture.admin.call('saveParticipant', { ...fixture.participant, medicalNotes: 'Asthma' });
   });
 
-  it('shows a volunteer the allergies, but no control that edits or reads notes', async () => {
+  it('shows a volunteer the translated allergies, but no control that edits or reads notes', async () => {
     await openDetail(fixture.volunteer, fixture.participant);
     await expectText('Allergic to egg');
     await expectText('Tom Okafor');

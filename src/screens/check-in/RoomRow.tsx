@@ -4,6 +4,7 @@ import { listCallOrder, type RoomEntry } from '@kinlatch/domain/rules/room';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/lists/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { translateAllergies } from '../../i18n/allergens';
 import { useTranslation } from '../../i18n/use-translation';
 import { joinDetails } from '../../utils/join-details';
 import { CallButton } from '../shared/CallButton';
@@ -38,7 +39,7 @@ export function RoomRow({ entry, today, onPress }: RoomRowProps): ReactElement {
       badge={
         medicalBadge && {
           ...medicalBadge,
-          label: participant.allergies.join(', ') || medicalBadge.label,
+          label: translateAllergies(t, participant.allergies).join(', ') || medicalBadge.label,
         }
       }
       trailing={

@@ -3,6 +3,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/feedback/Banner';
 import { useFormatters } from '../../hooks/useFormatters';
+import { translateAllergies } from '../../i18n/allergens';
 import { useTranslation } from '../../i18n/use-translation';
 
 /** Shown only for a participant with a medical flag. */
@@ -21,7 +22,9 @@ export function MedicalBanner({
       title={t('common.medical.title', { name: firstName })}
       message={
         allergies.length > 0
-          ? t('common.medical.allergies', { allergies: formatList(allergies) })
+          ? t('common.medical.allergies', {
+              allergies: formatList(translateAllergies(t, allergies)),
+            })
           : t('common.medical.askGuardian')
       }
     />

@@ -10,7 +10,6 @@ import { useTranslation } from '../../i18n/use-translation';
 import { OfflineBanner } from '../shared/OfflineBanner';
 import { QueryView } from '../shared/QueryView';
 import { useOpenDuties } from './duty-queries';
-import { OpenDutyMark } from './OpenDutyMark';
 import { TakeDutyButton } from './TakeDutyButton';
 import { useDutyText } from './useDutyText';
 import { useTeams } from './useTeams';
@@ -37,7 +36,6 @@ export function OpenDutyList(): ReactElement {
             getSectionTitle={formatEventTitle}
             renderItem={duty => (
               <ListRow
-                leading={<OpenDutyMark />}
                 title={duty.title}
                 subtitle={ownTeams.find(({ id }) => id === duty.teamId)?.name}
                 trailing={

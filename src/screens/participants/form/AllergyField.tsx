@@ -10,6 +10,7 @@ import { useFormField } from '../../../components/forms/use-form-field';
 import { Chip } from '../../../components/inputs/Chip';
 import { FieldFrame } from '../../../components/inputs/FieldFrame';
 import { Row } from '../../../components/layout/Stack';
+import { listCommonAllergens, translateAllergies, translateAllergy } from '../../../i18n/allergens';
 import { useTranslation } from '../../../i18n/use-translation';
 import {
   listEnteredAllergies,
@@ -17,18 +18,6 @@ import {
   type ParticipantValues,
   useParticipantForm,
 } from './participant-form';
-
-const COMMON_ALLERGENS = [
-  'peanuts',
-  'treeNuts',
-  'milk',
-  'egg',
-  'wheat',
-  'soy',
-  'fish',
-  'shellfish',
-  'sesame',
-] as const;
 
 export function AllergyField(): ReactElement {
   const { t } = useTranslation();
@@ -42,12 +31,12 @@ export function AllergyField(): ReactElement {
   const allergies = value ?? [];
   // Common allergens keep their positions, so that a tap never moves the next chip.
   const options = removeDuplicateAllergies([
-    ...COMMON_ALLERGENS.map(name => t(`participants.allergens.${name}`)),
-    ...allergies,
+    ...listCommonAllergens(t),
+    ...translateAllergies(t, allergies),
   ]);
 
   function renderChip(allergy: string): ReactElement {
-    const others = allergies.filter(other => !isSameName(other, allergy));
+    const others = allergies.filter(other => !isSameName(translateAllergy(t, other), allergy));
     const isSelected = others.length < allergies.length;
     return (
       <Chip

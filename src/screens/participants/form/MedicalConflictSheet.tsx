@@ -11,6 +11,7 @@ import { IconTile } from '../../../components/media/IconTile';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { translateAllergies } from '../../../i18n/allergens';
 import { useTranslation } from '../../../i18n/use-translation';
 import type { ConflictResolution, MedicalConflict } from './useParticipantSave';
 
@@ -56,14 +57,14 @@ export function MedicalConflictSheet({
           <ListRow
             leading={<IconTile icon={Plus} tone="warning" size={36} />}
             title={t('participants.conflict.added', { count: changes.addedAllergies.length })}
-            subtitle={formatList(changes.addedAllergies)}
+            subtitle={formatList(translateAllergies(t, changes.addedAllergies))}
           />
         )}
         {changes.removedAllergies.length > 0 && (
           <ListRow
             leading={<IconTile icon={Minus} tone="neutral" size={36} />}
             title={t('participants.conflict.removed', { count: changes.removedAllergies.length })}
-            subtitle={formatList(changes.removedAllergies)}
+            subtitle={formatList(translateAllergies(t, changes.removedAllergies))}
           />
         )}
         {changes.hasFlagChanged && (
