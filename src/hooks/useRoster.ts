@@ -1,6 +1,7 @@
 import type { Attendance } from '@kinlatch/domain/entities/attendance';
 import type { ParticipantContacts } from '@kinlatch/domain/entities/contacts';
 import type { Participant } from '@kinlatch/domain/entities/participant';
+import { ROSTER_COLLECTIONS } from '@kinlatch/domain/entities/roster';
 import { createSelector } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -13,7 +14,7 @@ import {
 } from '../redux/roster-slice';
 import type { RootState } from '../redux/store';
 import { CONNECTION_ERROR } from '../services/firebase/request-error';
-import { clearStoredRoster, ROSTER_COLLECTIONS } from '../services/roster/roster-storage';
+import { clearStoredRoster } from '../services/roster/roster-storage';
 import { syncRosterCollection } from '../services/roster/roster-sync';
 import type { QueryState } from './query-state';
 import { useCurrentEvents } from './useCurrentEvents';

@@ -1,13 +1,10 @@
 import type { Attendance } from '@kinlatch/domain/entities/attendance';
 import { getFullName, type Participant } from '@kinlatch/domain/entities/participant';
+import type { RosterCollection } from '@kinlatch/domain/entities/roster';
 import { sortByKey } from '@kinlatch/domain/lists';
 import { normaliseText } from '@kinlatch/domain/text';
-import { createAction, createSelector, type UnknownAction } from '@reduxjs/toolkit';
-import type {
-  RosterChanges,
-  RosterCollection,
-  RosterTable,
-} from '../services/roster/roster-storage';
+import { createAction, createSelector, type UnknownAction, weakMapMemoize } from '@reduxjs/toolkit';
+import type { RosterChanges, RosterTable } from '../services/roster/roster-storage';
 
 export type RosterState = { [Name in RosterCollection]: RosterTable<Name> } & {
   hasSyncFailed: boolean;
@@ -54,10 +51,14 @@ export function rosterReducer(state = INITIAL_STATE, action: UnknownAction): Ros
     : state;
 }
 
+// A participant keeps its identity until it changes, so a new sort normalises only the changed names.
+const getSortName = weakMapMemoize((participant: Participant) =>
+  normaliseText(getFullName(participant)),
+);
+
 export const selectSortedParticipants = createSelector(
   (roster: RosterState) => roster.participants.byId,
-  (byId): Participant[] =>
-    sortByKey(Object.values(byId), participant => normaliseText(getFullName(participant))),
+  (byId): Participant[] => sortByKey(Object.values(byId), getSortName),
 );
 
 export const selectAttendances = createSelector(

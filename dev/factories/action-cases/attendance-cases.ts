@@ -36,6 +36,10 @@ export const attendanceCases: CaseTable<keyof typeof attendanceContracts> = {
     await checkInAtStation(fixture);
     return { caller: volunteer, input: { attendanceId, topic: 'upset' } };
   },
+  async getEventAttendances(fixture) {
+    await checkInAtStation(fixture);
+    return { caller: fixture.volunteer, input: { eventId: fixture.eventId } };
+  },
   registerFamily: ({ volunteer, eventId }) => ({
     caller: volunteer,
     input: {

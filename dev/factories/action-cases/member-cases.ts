@@ -25,6 +25,7 @@ export const memberCases: CaseTable<
   | keyof typeof organisationContracts
   | keyof typeof notificationContracts
 > = {
+  getMembers: ({ admin }) => ({ caller: admin, input: {} }),
   inviteMember: ({ admin }) => ({
     caller: admin,
     input: { displayName: 'Omar Haddad', email: generateEmail(), role: 'volunteer' },

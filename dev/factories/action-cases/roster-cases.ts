@@ -68,6 +68,10 @@ export const rosterCases: CaseTable<
     caller: guardian,
     input: { participantId },
   }),
+  getRosterCollection: ({ volunteer }) => ({
+    caller: volunteer,
+    input: { name: 'participantContacts' },
+  }),
   saveGuardian: ({ admin, participantId }) => ({
     caller: admin,
     input: { ...buildGuardianInput(), participantId },

@@ -3,6 +3,7 @@ import type { HandlerTable } from '../actions/context';
 import { checkInParticipants } from './check-in-participants';
 import { confirmArrival } from './confirm-arrival';
 import { dismissSyncConflict } from './dismiss-sync-conflict';
+import { getEventAttendances } from './get-event-attendances';
 import { registerFamily } from './register-family';
 import { requestGuardian } from './request-guardian';
 import { retrySyncConflict } from './retry-sync-conflict';
@@ -13,6 +14,7 @@ export const attendanceHandlers: HandlerTable<typeof attendanceContracts> = {
   undoCheckIn,
   confirmArrival,
   requestGuardian,
+  getEventAttendances,
   registerFamily,
   retrySyncConflict,
   dismissSyncConflict,

@@ -3,6 +3,7 @@ import type { HandlerTable } from '../actions/context';
 import { archiveParticipant } from './archive-participant';
 import { getMedicalNotes } from './get-medical-notes';
 import { getParticipantContacts } from './get-participant-contacts';
+import { getRosterCollection } from './get-roster-collection';
 import { removeEmergencyContact } from './remove-emergency-contact';
 import { removeGuardian } from './remove-guardian';
 import { restoreParticipant } from './restore-participant';
@@ -15,6 +16,7 @@ export const participantHandlers: HandlerTable<typeof participantContracts> = {
   archiveParticipant,
   getMedicalNotes,
   getParticipantContacts,
+  getRosterCollection,
   removeEmergencyContact,
   removeGuardian,
   restoreParticipant,

@@ -1,33 +1,25 @@
-import type { QuerySpec } from '@kinlatch/domain/collections';
 import type { Membership } from '@kinlatch/domain/entities/membership';
-import { isPresent, removeDuplicates } from '@kinlatch/domain/lists';
+import { isPresent } from '@kinlatch/domain/lists';
 import { combineQueryStates, type QueryState } from '../../hooks/query-state';
-import { useCollection } from '../../hooks/useFirestore';
+import { useAllMembers } from '../../hooks/useAllMembers';
 import { useGroups } from '../../hooks/useGroups';
-import { useSession } from '../../hooks/useSession';
+import { useStaffMembers } from '../../hooks/useMemberships';
 import { useCountryOptions, useTimeZoneOptions } from '../onboarding/region-options';
 import { useTeams } from '../volunteers/useTeams';
 import type { AuditField, FieldChange } from './audit-fields';
 import type { ValueContext } from './audit-values';
 
 const MEMBER_FIELDS: AuditField[] = ['userId', 'leadUserId', 'memberUserIds', 'confirmedBy'];
-const MAX_IN_FILTER_VALUES = 30;
 
-/** The members whom `changes` name, or every member when they are too many for one filter. */
+/** The staff, whom the phone already has, unless `changes` name someone else. */
 function useNamedMembers(changes: readonly FieldChange[]): QueryState<Membership[]> {
-  const { orgId } = useSession();
-  const userIds = removeDuplicates(
-    changes
-      .filter(({ field }) => MEMBER_FIELDS.includes(field))
-      .flatMap(({ before, after }) => [before, after].flat())
-      .filter(isPresent),
-  );
-  const where: QuerySpec<'memberships'>['where'] = [['orgId', '==', orgId]];
-  if (userIds.length <= MAX_IN_FILTER_VALUES) {
-    where.push(['userId', 'in', userIds]);
-  }
-  const query = useCollection('memberships', userIds.length > 0 ? { where } : null);
-  return userIds.length > 0 ? query : { ...query, data: [] };
+  const staffQuery = useStaffMembers();
+  const namesOthers = changes
+    .filter(({ field }) => MEMBER_FIELDS.includes(field))
+    .flatMap(({ before, after }) => [before, after].flat())
+    .some(id => isPresent(id) && staffQuery.data?.every(({ userId }) => userId !== id));
+  const allQuery = useAllMembers({ isEnabled: namesOthers });
+  return namesOthers ? allQuery : staffQuery;
 }
 
 /** The current names of everything that `changes` refer to by id or code. */

@@ -1,4 +1,5 @@
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
+import type { Participant } from '@kinlatch/domain/entities/participant';
 import { sortByKey } from '@kinlatch/domain/lists';
 import { isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
 import {
@@ -7,9 +8,12 @@ import {
   type SiblingGroup,
 } from '@kinlatch/domain/rules/siblings';
 import { normaliseText } from '@kinlatch/domain/text';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import type { Roster } from '../../hooks/useRoster';
 import { useRosterSearch } from '../../hooks/useRosterSearch';
+
+const getLastNameKey = weakMapMemoize(({ lastName }: Participant) => normaliseText(lastName));
 
 interface FamilyFilter {
   event: OrgEvent;
@@ -33,7 +37,7 @@ export function useFamilies(
     [participants, contactsById],
   );
   const participantsByLastName = useMemo(
-    () => sortByKey(participants, ({ lastName }) => normaliseText(lastName)),
+    () => sortByKey(participants, getLastNameKey),
     [participants],
   );
   const candidates = isSearching ? matches : participantsByLastName;

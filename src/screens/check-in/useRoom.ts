@@ -1,15 +1,16 @@
 import { getAttendanceId } from '@kinlatch/domain/entities/attendance';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import type { Group } from '@kinlatch/domain/entities/participant';
+import { ATTENDANCE_WINDOW_MS } from '@kinlatch/domain/entities/roster';
 import type { RosterEntry } from '@kinlatch/domain/rules/station';
 import { useMemo } from 'react';
 import { combineQueryStates, type QueryState } from '../../hooks/query-state';
+import { useActionQuery } from '../../hooks/useActionQuery';
 import { useCurrentEvents } from '../../hooks/useCurrentEvents';
-import { useCollection, useDocument } from '../../hooks/useFirestore';
+import { useDocument } from '../../hooks/useFirestore';
 import { useLocalAttendances } from '../../hooks/useLocalAttendances';
 import { useNow } from '../../hooks/useNow';
 import { useRoster } from '../../hooks/useRoster';
-import { ATTENDANCE_WINDOW_MS } from '../../services/roster/roster-storage';
 import { useStationGroups } from './useStationGroups';
 
 export interface Room {
@@ -26,10 +27,7 @@ export function useRoom(eventId: string): QueryState<Room | null> {
   const eventQuery = useDocument('events', currentEvent ? null : eventId);
   const event = currentEvent ?? eventQuery.data;
   const isPast = event ? event.endsAt < now - ATTENDANCE_WINDOW_MS : false;
-  const historyQuery = useCollection(
-    'attendances',
-    isPast ? { where: [['eventId', '==', eventId]] } : null,
-  );
+  const historyQuery = useActionQuery('getEventAttendances', isPast ? { eventId } : null);
   const rosterQuery = useRoster();
   const groupsQuery = useStationGroups();
   const { attendancesById: localAttendances } = useLocalAttendances();

@@ -1,12 +1,12 @@
 import type { AttendanceStatus } from '@kinlatch/domain/entities/attendance';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
+import { ATTENDANCE_WINDOW_MS } from '@kinlatch/domain/entities/roster';
 import { useMemo } from 'react';
 import { combineQueryStates, type QueryState } from '../../hooks/query-state';
-import { useCollection } from '../../hooks/useFirestore';
+import { useActionQuery } from '../../hooks/useActionQuery';
 import { useLocalAttendances } from '../../hooks/useLocalAttendances';
 import { useNow } from '../../hooks/useNow';
 import { useRoster } from '../../hooks/useRoster';
-import { ATTENDANCE_WINDOW_MS } from '../../services/roster/roster-storage';
 import type { Attendee } from './AttendeeRow';
 
 const STATUS_ORDER: readonly AttendanceStatus[] = ['checked_in', 'checked_out', 'no_show'];
@@ -16,10 +16,7 @@ export function useAttendees(event: OrgEvent): QueryState<Attendee[]> {
   const roster = useRoster();
   const localAttendances = useLocalAttendances().attendances;
   const isInRoster = event.endsAt >= useNow() - ATTENDANCE_WINDOW_MS;
-  const history = useCollection(
-    'attendances',
-    isInRoster ? null : { where: [['eventId', '==', event.id]] },
-  );
+  const history = useActionQuery('getEventAttendances', isInRoster ? null : { eventId: event.id });
   const attendances = isInRoster ? localAttendances : history.data;
   const participants = roster.data?.participants;
 

@@ -1,6 +1,10 @@
 import { type Collections, isTombstone } from '@kinlatch/domain/collections';
 import type { Attendance } from '@kinlatch/domain/entities/attendance';
-import { DAY_MS } from '@kinlatch/domain/time';
+import {
+  ATTENDANCE_WINDOW_MS,
+  ROSTER_COLLECTIONS,
+  type RosterCollection,
+} from '@kinlatch/domain/entities/roster';
 import type { KeyValueStorage } from '../storage/key-value-storage';
 import {
   getStoragePath,
@@ -8,12 +12,6 @@ import {
   type Scope,
   type StorageKey,
 } from '../storage/stored-values';
-
-export const ROSTER_COLLECTIONS = ['participants', 'participantContacts', 'attendances'] as const;
-export type RosterCollection = (typeof ROSTER_COLLECTIONS)[number];
-
-/** How long after an event's end its finished attendances stay on the phone. */
-export const ATTENDANCE_WINDOW_MS = DAY_MS;
 
 export interface SyncCursor {
   /** Every change up to this server timestamp is stored. */

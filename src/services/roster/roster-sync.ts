@@ -1,4 +1,5 @@
 import { toEntity } from '@kinlatch/domain/collections';
+import { ATTENDANCE_WINDOW_MS, type RosterCollection } from '@kinlatch/domain/entities/roster';
 import { DAY_MS, SECOND_MS } from '@kinlatch/domain/time';
 import {
   type DocumentData,
@@ -7,22 +8,21 @@ import {
   onSnapshot,
   orderBy,
   query,
-  type Query,
   Timestamp,
   where,
 } from 'firebase/firestore';
+import { generateId } from '../../utils/generate-id';
 import type { AppServices } from '../app-services';
 import type { Unsubscribe } from '../device/device-services';
 import { buildQuery } from '../firebase/firestore-access';
+import { sendAction } from '../firebase/send-action';
 import { readStoredValue, type Scope, writeStoredValue } from '../storage/stored-values';
 import { isScopeOpen } from '../storage/write-cached-value';
 import { getCorrectedTime } from '../time/server-clock';
 import {
-  ATTENDANCE_WINDOW_MS,
   belongsInRoster,
   getCursorKey,
   type RosterChanges,
-  type RosterCollection,
   storeRosterChanges,
 } from './roster-storage';
 
@@ -40,7 +40,7 @@ const MAX_CURSOR_AGE_MS: Record<RosterCollection, number> = {
   attendances: ATTENDANCE_WINDOW_MS,
 };
 
-type SyncServices = Pick<AppServices, 'firebase' | 'storage' | 'clock'>;
+type SyncServices = Pick<AppServices, 'firebase' | 'storage' | 'clock' | 'device'>;
 
 interface SyncCallbacks {
   onChanges: (changes: RosterChanges) => void;
@@ -52,19 +52,6 @@ function getLatestTimestamp(documents: DocumentData[], initial: Timestamp): Time
     (latest, { updatedAt }) => (updatedAt > latest ? (updatedAt as Timestamp) : latest),
     initial,
   );
-}
-
-function getDownloadQueries(collectionQuery: Query, name: RosterCollection, now: number): Query[] {
-  return name === 'attendances'
-    ? [
-        query(collectionQuery, where('eventEndsAt', '>=', now - ATTENDANCE_WINDOW_MS)),
-        query(
-          collectionQuery,
-          where('status', '==', 'checked_in'),
-          where('eventEndsAt', '<', now - ATTENDANCE_WINDOW_MS),
-        ),
-      ]
-    : [collectionQuery];
 }
 
 /**
@@ -83,8 +70,8 @@ export function syncRosterCollection(
   let isStopped = false;
   let stopCurrentStep: Unsubscribe = () => {};
 
-  function applyDocuments(
-    documents: DocumentData[],
+  function applyEntities(
+    received: RosterChanges['entities'],
     latest: Timestamp,
     replacesAll: boolean,
   ): void {
@@ -93,7 +80,6 @@ export function syncRosterCollection(
       return;
     }
     const now = getCorrectedTime(services);
-    const received = documents.map(toEntity<RosterCollection>);
     const changes = {
       name,
       replacesAll,
@@ -112,14 +98,21 @@ export function syncRosterCollection(
   }
 
   async function downloadCollection(): Promise<void> {
-    const fetchData = async (source: Query): Promise<DocumentData[]> =>
-      (await getDocsFromServer(source)).docs.map(item => item.data());
     // Read before the download, so that the listener repeats whatever changes during it.
-    const newest = await fetchData(query(collectionQuery, orderBy('updatedAt', 'desc'), limit(1)));
-    const results = await Promise.all(
-      getDownloadQueries(collectionQuery, name, getCorrectedTime(services)).map(fetchData),
+    const newest = await getDocsFromServer(
+      query(collectionQuery, orderBy('updatedAt', 'desc'), limit(1)),
     );
-    applyDocuments(results.flat(), getLatestTimestamp(newest, Timestamp.fromMillis(0)), true);
+    const result = await sendAction(services, {
+      action: 'getRosterCollection',
+      orgId: scope.orgId,
+      requestId: generateId(),
+      input: { name },
+    });
+    if (!result.isSuccess) {
+      throw new Error(`the download of ${name} failed with ${result.error.reasonCode}`);
+    }
+    const documents = newest.docs.map(item => item.data());
+    applyEntities(result.output, getLatestTimestamp(documents, Timestamp.fromMillis(0)), true);
   }
 
   function listenFrom(start: Timestamp): Unsubscribe {
@@ -140,7 +133,7 @@ export function syncRosterCollection(
           pendingDocuments.clear();
           hasConnected = true;
           latest = getLatestTimestamp(documents, latest);
-          applyDocuments(documents, latest, false);
+          applyEntities(documents.map(toEntity<RosterCollection>), latest, false);
         } else if (hasConnected) {
           // The connection was lost. A new listener resumes from the newest cursor instead of `start`.
           resumeSync();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CHECK_IN_METHODS } from '../entities/attendance';
+import { CHECK_IN_METHODS, type Attendance } from '../entities/attendance';
 import { ADMIN_ROLES, ALL_ROLES, STAFF_ROLES } from '../entities/membership';
 import {
   allergiesSchema,
@@ -13,6 +13,7 @@ import {
   nameSchema,
   phoneSchema,
 } from '../schemas/fields';
+import { MINUTE_MS } from '../time';
 import { type ContractTable, declareOutput } from './contract';
 
 export type CheckInReasonCode =
@@ -115,5 +116,12 @@ export const attendanceContracts = {
     roles: ADMIN_ROLES,
     input: z.object({ alertId: compositeIdSchema }),
     output: declareOutput(),
+  },
+  getEventAttendances: {
+    kind: 'query',
+    roles: STAFF_ROLES,
+    input: z.object({ eventId: idSchema }),
+    output: declareOutput<Attendance[]>(),
+    timeoutMs: MINUTE_MS,
   },
 } satisfies ContractTable;

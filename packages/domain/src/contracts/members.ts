@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { ADMIN_ROLES, ALL_ROLES } from '../entities/membership';
+import { ADMIN_ROLES, ALL_ROLES, type Membership } from '../entities/membership';
 import { emailSchema, idSchema, makeOptional, nameSchema } from '../schemas/fields';
+import { MINUTE_MS } from '../time';
 import { type ContractTable, declareOutput } from './contract';
 
 export type MemberReasonCode =
@@ -58,5 +59,12 @@ export const memberContracts = {
       status: makeOptional(z.enum(['active', 'suspended'])),
     }),
     output: declareOutput(),
+  },
+  getMembers: {
+    kind: 'query',
+    roles: ADMIN_ROLES,
+    input: z.object({}),
+    output: declareOutput<Membership[]>(),
+    timeoutMs: MINUTE_MS,
   },
 } satisfies ContractTable;

@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { ADMIN_ROLES, ALL_ROLES } from '../entities/membership';
+import type { Collections } from '../collections';
+import { ADMIN_ROLES, ALL_ROLES, STAFF_ROLES } from '../entities/membership';
 import type { Participant } from '../entities/participant';
 import type { ContactsView } from '../rules/participant-contacts';
+import { ROSTER_COLLECTIONS, type RosterCollection } from '../entities/roster';
 import { idSchema } from '../schemas/fields';
 import {
   careDetailsSchema,
@@ -9,6 +11,7 @@ import {
   guardianSchema,
   participantSchema,
 } from '../schemas/participants';
+import { MINUTE_MS } from '../time';
 import { type ContractTable, declareOutput } from './contract';
 
 export type ParticipantReasonCode = 'stale_medical_revision' | 'duplicate_guardian';
@@ -84,5 +87,13 @@ export const participantContracts = {
     roles: ALL_ROLES,
     input: contactReferenceSchema,
     output: declareOutput(),
+  },
+  /** Bulk reads are actions: without a JIT, the Firestore SDK spends about 5 ms on each document. */
+  getRosterCollection: {
+    kind: 'query',
+    roles: STAFF_ROLES,
+    input: z.object({ name: z.enum(ROSTER_COLLECTIONS) }),
+    output: declareOutput<Collections[RosterCollection][]>(),
+    timeoutMs: MINUTE_MS,
   },
 } satisfies ContractTable;
