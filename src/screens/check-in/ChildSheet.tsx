@@ -64,7 +64,7 @@ export function ChildSheet({ eventId, entry, onClose }: ChildSheetProps): ReactE
     },
     visit !== undefined &&
       hasUnjoinedGuardian &&
-      (isAdmin || visit.checkedInBy === userId) && {
+      (isAdmin || (visit.syncedBy ?? visit.checkedInBy) === userId) && {
         label: t('checkIn.child.showPass'),
         icon: QrCode,
         onPress: () => navigation.navigate('DeskPass', { attendanceId: visit.id }),
