@@ -48,6 +48,12 @@
     div:has(> input[role='switch']:checked) > :nth-child(2) {
       left: 22px !important;
     }
+    /* On a phone a covered screen keeps its layout. Without one, its list would mount every row. */
+    [aria-hidden='true'][style*='display: none'] {
+      display: flex !important;
+      visibility: hidden;
+      content-visibility: hidden;
+    }
   </style>
   <div id="root"></div>
   <script src="/dev/preview/index.bundle?platform=web&lazy=false"></script>
