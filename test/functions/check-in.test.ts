@@ -221,6 +221,26 @@ describe('a check-in after a release', () => {
   });
 });
 
+describe('a check-in that was queued during a release at another event', () => {
+  it('is recorded as ended by that release, and issues no code', async () => {
+    const fixture = await createFamilyFixture();
+    const secondFixture = { ...fixture, event: await createEvent(fixture.org) };
+    await submitCheckIn(fixture);
+    const deviceCheckedInAt = clock.now();
+    clock.advanceBy(30 * MINUTE_MS);
+    await releaseByOverride(fixture);
+
+    await submitCheckIn(secondFixture, { deviceCheckedInAt });
+
+    expect(await readAttendance(secondFixture)).toMatchObject({
+      status: 'checked_out',
+      checkedInAt: deviceCheckedInAt,
+      checkedOutAt: clock.now(),
+    });
+    expect(await readPickupCode(fixture.org, secondFixture.event, 'Ana Rivera')).toBeUndefined();
+  });
+});
+
 describe('a self check-in', () => {
   it.each([
     [undefined, 'manual'],

@@ -12,6 +12,7 @@ import { loadCollectorCodes } from '../pickup-codes/code-coverage';
 import { type AttendanceRecord, loadAttendanceRecords } from './attendance-records';
 import { raiseCheckInConflict, resolveCheckInConflict } from './check-in-conflicts';
 import { notifyGuardians } from './notify-guardians';
+import { listPresentEventIds } from './presence';
 import { saveAttendance } from './save-attendance';
 import { startVisit } from './start-visit';
 
@@ -92,7 +93,9 @@ export async function admitParticipants(
       results.push({ participantId, status: 'refused', reasonCode });
     } else if (record) {
       results.push({ participantId, status: 'checked_in' });
-      admitted.push(record);
+      if ((await listPresentEventIds(context, participantId)).includes(event.id)) {
+        admitted.push(record);
+      }
     }
   }
 

@@ -93,7 +93,7 @@ export function getAttendanceEvent(attendance: Attendance): Pick<OrgEvent, 'id' 
   return { id: attendance.eventId, name: attendance.eventName };
 }
 
-export function getLatestVisit(attendance: Attendance): Visit {
+export function getLatestVisit(attendance: Visit): Visit {
   const fieldNames = Object.keys(EMPTY_VISIT) as (keyof Visit)[];
   return {
     ...EMPTY_VISIT,
