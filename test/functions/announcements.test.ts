@@ -67,7 +67,7 @@ describe('sendAnnouncement', () => {
     const members = Array.from({ length: 2 * ANNOUNCEMENT_BATCH_SIZE + 1 }, (_, index) =>
       buildMembership(
         { id: org.orgId, name: org.name },
-        { userId: `user-${index}`, status: 'active' },
+        { userId: `user-${index}`, displayName: 'Ana Rivera', status: 'active' },
       ),
     );
     await writeDocuments(org, 'memberships', members);

@@ -14,6 +14,7 @@ import {
   createParticipant,
 } from '../../dev/factories/roster';
 import { checkIn, createFamilyFixture, expectRefusal } from '../support/backend';
+import { getLinkFields } from '../support/family';
 import { buildGuardianInput, buildParticipantInput } from '../support/participants';
 import { readPickupCode } from '../support/passes';
 
@@ -49,7 +50,7 @@ describe('saveGuardian', () => {
 
   it('gives an existing member read access to the participant', async () => {
     const child = await createChild();
-    await saveGuardian(child, { email: volunteer.email });
+    await saveGuardian(child, getLinkFields(volunteer));
     expect((await readDocument(org, 'participants', child.id)).guardianUserIds).toEqual([
       parent.userId,
       volunteer.userId,
@@ -61,7 +62,7 @@ describe('saveGuardian', () => {
     ['pickup_contact', 'parent'],
   ])('leaves a %s with the role %s', async (role, expectedRole) => {
     const member = await createMember(org, role);
-    await saveGuardian(await createChild(), { email: member.email });
+    await saveGuardian(await createChild(), getLinkFields(member));
     expect((await readMembership(member)).role).toBe(expectedRole);
   });
 
@@ -137,7 +138,13 @@ describe('removeGuardian', () => {
     const { mother } = await removeMother();
     expect(
       await listDocuments(org, 'auditEntries', { where: [['entityId', '==', mother.id]] }),
-    ).toMatchObject([{ entityName: 'Ana Rivera · Mia Rivera', before: mother, after: null }]);
+    ).toMatchObject([
+      {
+        entityName: 'Ana Rivera',
+        before: { ...mother, participantName: 'Mia Rivera' },
+        after: null,
+      },
+    ]);
   });
 
   it('replaces the other codes of a participant who is checked in', async () => {

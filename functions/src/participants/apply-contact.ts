@@ -56,14 +56,6 @@ export async function applyGuardian(
     assertUnrestricted(context, contacts, getMemberIdentity(member));
   }
 
-  const knownUserIds = [stored?.userId, context.userId];
-  if (member && !knownUserIds.includes(member.userId) && isAnotherMember(member, input)) {
-    throw new RefusalError(
-      'contact_email_mismatch',
-      `the email of guardian ${input.id} belongs to a member with another name and phone`,
-    );
-  }
-
   const guardian: Guardianship = {
     ...input,
     email,
@@ -77,6 +69,13 @@ export async function applyGuardian(
       'duplicate_guardian',
       `guardian ${input.id} duplicates another guardian of participant ${contacts.id}`,
       { name: input.name },
+    );
+  }
+  const knownUserIds = [stored?.userId, context.userId];
+  if (member && !knownUserIds.includes(member.userId) && isAnotherMember(member, input)) {
+    throw new RefusalError(
+      'contact_email_mismatch',
+      `the email of guardian ${input.id} belongs to a member with another name and phone`,
     );
   }
   return { ...contacts, guardians: upsertGuardian(contacts.guardians, guardian) };
