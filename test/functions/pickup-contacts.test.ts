@@ -1,6 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { getMembershipId } from '@kinlatch/domain/entities/membership';
-import { createMember, listDocuments, readDocument } from '../../dev/factories/organisations';
+import {
+  createMember,
+  generateEmail,
+  listDocuments,
+  readDocument,
+} from '../../dev/factories/organisations';
 import { buildGuardian, buildPickupContact, createParticipant } from '../../dev/factories/roster';
 import { getPortraitBase64 } from '../../dev/seed/portraits';
 import { checkIn, createFamilyFixture, expectRefusal } from '../support/backend';
@@ -31,7 +35,6 @@ async function readPickupContacts(org, participant) {
   return (await readDocument(org, 'participantContacts', participant.id)).pickupContacts;
 }
 
-const generateEmail = () => `${randomUUID()}@example.org`;
 const buildPhotoChange = async () => ({
   kind: 'replace',
   jpegBase64: await getPortraitBase64('Rosa'),

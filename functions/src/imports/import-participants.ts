@@ -3,12 +3,11 @@ import type { RowResult } from '@kinlatch/domain/entities/roster-import';
 import { isPresent, removeDuplicates, splitIntoChunks } from '@kinlatch/domain/lists';
 import type { ActionContext } from '../actions/context';
 import type { DocumentStore } from '../store/document-store';
+import { MAX_IN_FILTER_VALUES } from '../store/query-by-event-ids';
 import { importRow } from './import-row';
 import type { MembersByEmail } from './restriction-matcher';
 
 type Input = ParsedInput<'importParticipants'>;
-
-const EMAILS_PER_QUERY = 30;
 
 async function loadMembers(
   { store, orgId }: ActionContext,
@@ -16,7 +15,7 @@ async function loadMembers(
 ): Promise<MembersByEmail> {
   const emails = rows.flatMap(({ child }) => child.guardians.map(({ email }) => email));
   const pages = await Promise.all(
-    splitIntoChunks(removeDuplicates(emails.filter(isPresent)), EMAILS_PER_QUERY).map(chunk =>
+    splitIntoChunks(removeDuplicates(emails.filter(isPresent)), MAX_IN_FILTER_VALUES).map(chunk =>
       store.queryWithoutLock('memberships', {
         where: [
           ['orgId', '==', orgId],

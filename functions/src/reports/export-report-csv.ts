@@ -12,7 +12,7 @@ import { EVENT_CONCURRENCY, listHeldEvents } from './session-summaries';
 import { loadVisitRows, VISIT_COLUMNS } from './visit-rows';
 
 /** A function's response is limited to 32 MB. */
-export const MAX_EXPORT_BYTES = 30_000_000;
+const MAX_EXPORT_BYTES = 30_000_000;
 
 const CSV_OPTIONS: Options = {
   record_delimiter: 'windows',

@@ -9,9 +9,8 @@ import {
 } from '@kinlatch/domain/rules/report-insights';
 import type { OrgContext } from '../actions/context';
 import type { DocumentStore } from '../store/document-store';
+import { MAX_IN_FILTER_VALUES } from '../store/query-by-event-ids';
 import type { ReportPeriods } from './report-periods';
-
-const MAX_IN_FILTER_VALUES = 30;
 
 /** Each query removes at least one participant, and reads a bounded number of their attendances. */
 async function listIdsWithoutCheckIn(

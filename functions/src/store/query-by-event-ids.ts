@@ -3,7 +3,7 @@ import { splitIntoChunks } from '@kinlatch/domain/lists';
 import type { DocumentStore } from './document-store';
 
 /** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_FILTER_VALUES = 30;
+export const MAX_IN_FILTER_VALUES = 30;
 
 /** The documents whose `eventId` is one of `eventIds`. `limit` applies to each underlying query. */
 export async function queryByEventIds<Name extends 'attendances' | 'duties' | 'pickupCodes'>(

@@ -5,7 +5,6 @@ import family from './en/family.json';
 import imports from './en/imports.json';
 import members from './en/members.json';
 import notifications from './en/notifications.json';
-import participants from './en/participants.json';
 import pickup from './en/pickup.json';
 import reports from './en/reports.json';
 import volunteers from './en/volunteers.json';
@@ -18,7 +17,6 @@ export const en = {
   imports,
   members,
   notifications,
-  participants,
   pickup,
   reports,
   volunteers,

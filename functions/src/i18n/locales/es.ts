@@ -5,7 +5,6 @@ import family from './es/family.json';
 import imports from './es/imports.json';
 import members from './es/members.json';
 import notifications from './es/notifications.json';
-import participants from './es/participants.json';
 import pickup from './es/pickup.json';
 import reports from './es/reports.json';
 import volunteers from './es/volunteers.json';
@@ -18,7 +17,6 @@ export const es = {
   imports,
   members,
   notifications,
-  participants,
   pickup,
   reports,
   volunteers,

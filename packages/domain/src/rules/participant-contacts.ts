@@ -39,7 +39,7 @@ export function isMissingContacts(contacts: ContactsView | undefined): boolean {
 }
 
 /** Leaves exactly one primary guardian, first in the list. Without one, the first guardian becomes primary. */
-export function assignPrimaryGuardian(guardians: readonly Guardianship[]): Guardianship[] {
+function assignPrimaryGuardian(guardians: readonly Guardianship[]): Guardianship[] {
   return sortByKey(guardians, ({ isPrimary }) => (isPrimary ? 0 : 1)).map((guardian, index) => ({
     ...guardian,
     isPrimary: index === 0,

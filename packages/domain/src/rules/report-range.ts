@@ -1,6 +1,6 @@
 import { addDays, DAY_MS, getAgeInYears } from '../time';
 
-export const MAX_REPORT_YEARS = 2;
+const MAX_REPORT_YEARS = 2;
 
 /** Both dates are inclusive, in the organisation's time zone. */
 export interface DateRange {

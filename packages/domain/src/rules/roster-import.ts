@@ -46,7 +46,7 @@ export function assignColumnField(
 }
 
 /** Without a decision, a partial match is skipped (null) and new adults are left out. */
-export function buildRowRequest(
+function buildRowRequest(
   { rowNumber, child, status, match, newParticipantId }: PlannedRow,
   decision: RowDecision | undefined,
 ): RowRequest | null {

@@ -11,7 +11,7 @@ import {
   photoChangeSchema,
 } from './fields';
 
-export const MAX_MEDICAL_NOTES_LENGTH = 4000;
+const MAX_MEDICAL_NOTES_LENGTH = 4000;
 export const MAX_PARTICIPANT_GROUPS = 30;
 export const EARLIEST_BIRTH_DATE = '1900-01-01';
 
