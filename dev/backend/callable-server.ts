@@ -10,6 +10,8 @@ import { DEV_HOST } from '../settings';
 export interface CallableServer {
   url: string;
   close: () => Promise<void>;
+  /** Stops at once, as in a crash: requests in progress get no response. */
+  abort: () => void;
 }
 
 interface CallableServerOptions {
@@ -42,6 +44,10 @@ export async function startCallableServer(
   await once(server, 'listening');
   return {
     url: `http://${DEV_HOST}:${(server.address() as AddressInfo).port}`,
+    abort() {
+      server.close();
+      server.closeAllConnections();
+    },
     async close() {
       server.close();
       await Promise.all(pendingResponses);
