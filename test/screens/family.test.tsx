@@ -41,6 +41,18 @@ describe('self check-in', () => {
     ]);
   });
 
+  it('drops the refusal once the parent has left to fix its cause', async () => {
+    const { parent } = await createFamilyFixture({ emergencyContacts: [] });
+    await launchApp(parent);
+    await pressControl('Check in Mia');
+
+    await pressControl('Add emergency contact');
+    await pressControl('Back');
+
+    await expectText('Check in Mia');
+    expect(screen.queryByText(/An emergency contact is missing/)).toBeNull();
+  });
+
   it('can be undone from the child’s card', async () => {
     const { org, parent } = await createFamilyFixture();
     await launchApp(parent);

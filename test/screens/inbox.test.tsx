@@ -11,6 +11,7 @@ import {
   runInOrganisation,
   writeDocuments,
 } from '../../dev/factories/organisations';
+import { enterWrongPins } from '../../dev/factories/pickup';
 import { createEvent } from '../../dev/factories/roster';
 import { FakePhone } from '../../dev/stand-ins/fake-phone';
 import { raiseAlert } from '../../functions/src/alerts/alerts';
@@ -48,6 +49,32 @@ describe('the inbox', () => {
 
     await expectRoute('ParticipantDetail', { participantId: participant.id });
     await expectAllRead(org);
+  });
+
+  it('opens the pass for the notification that it is locked', async () => {
+    const { volunteer, parent, event, participant } = await createFamilyFixture();
+    await checkIn(volunteer, event, [participant]);
+    await enterWrongPins(volunteer, event.id, participant.id);
+    await launchApp(parent);
+    await expectText('This pass is locked');
+
+    await pressControl(/^Inbox/);
+    await pressControl(/pass for Mia is locked/);
+
+    await expectRoute('Pass');
+  });
+
+  it('shows a request to come on My children until it is dismissed', async () => {
+    const { volunteer, parent, event, participant } = await createFamilyFixture();
+    await checkIn(volunteer, event, [participant]);
+    const attendanceId = `${event.id}_${participant.id}`;
+    await volunteer.call('requestGuardian', { attendanceId, topic: 'upset' });
+    await launchApp(parent);
+    await expectText('Please come to Mia');
+
+    await pressControl('Dismiss');
+
+    await waitFor(() => expect(screen.queryByText('Please come to Mia')).toBeNull());
   });
 
   it('opens the screen that resolves an alert', async () => {

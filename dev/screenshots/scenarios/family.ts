@@ -6,6 +6,7 @@ import { createMember, runInOrganisation } from '../../factories/organisations';
 import { buildGuardian, createParticipant, createParticipants } from '../../factories/roster';
 import type { DemoChurch } from '../../seed/seed-church';
 import { DEMO_VENUE } from '../../settings';
+import { readToken } from '../pickup-family';
 import type { ScenarioTable } from '../scenario';
 
 async function checkInMiaAndLeo({ volunteer, openEvent, mia, leo }: DemoChurch): Promise<void> {
@@ -92,6 +93,29 @@ export const scenarios: ScenarioTable = {
     await app.captureScreen('children-offline');
     await app.launchApp(church.pickupContact);
     await app.captureScreen('contact-children');
+  },
+
+  async completedPickup(app, { church }) {
+    const { volunteer, openEvent } = church;
+    const parent = await createMember(church, 'parent', { displayName: 'Ines Duarte' });
+    const { id } = await createParticipant(church, {
+      firstName: 'Tomás',
+      lastName: 'Duarte',
+      guardians: [buildGuardian(parent)],
+    });
+    await volunteer.call('checkInParticipants', { eventId: openEvent.id, participantIds: [id] });
+    const attendanceId = getAttendanceId(openEvent.id, id);
+    await volunteer.call('requestGuardian', { attendanceId, topic: 'unwell' });
+    await app.launchApp(parent);
+    await app.waitForText('Please come to');
+    await app.captureScreen('children-guardian-request');
+    await app.pressControl(/Tap to show at pickup/);
+    await volunteer.call('releaseParticipants', {
+      credential: { qrToken: await readToken(church, parent) },
+      attendanceIds: [attendanceId],
+    });
+    await app.waitForText('Everyone’s been picked up');
+    await app.captureScreen('pass-used');
   },
 
   async contacts(app, { church }) {

@@ -49,13 +49,8 @@ export const scenarios: ScenarioTable = {
   },
 
   async firstLoad(app, { church }) {
-    // Holds back the roster's download, which starts after the session has loaded.
-    await app.page.route(/Listen\/channel/, route =>
-      route.request().postData()?.includes('participantContacts') ? undefined : route.continue(),
-    );
-    await app.launchApp(church.admin);
+    await app.launchApp(church.admin, { faults: { getRosterCollection: 'hang' } });
     await app.captureScreen('loading', { isBusy: true });
-    await app.page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
   async pickupAlerts(app, { church }) {

@@ -31,9 +31,8 @@ const styles = StyleSheet.create({
   link: {
     flexShrink: 1,
     minHeight: SIZES.touchTarget,
-    marginVertical: -12,
-    paddingHorizontal: 12,
-    marginHorizontal: -12,
+    padding: 12,
+    margin: -12,
     justifyContent: 'center',
   },
 });

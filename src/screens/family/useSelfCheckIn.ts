@@ -1,7 +1,8 @@
 import type { CheckInResult } from '@kinlatch/domain/contracts/attendance';
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import type { FamilyChild } from '@kinlatch/domain/entities/family';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -42,6 +43,9 @@ export function useSelfCheckIn(): SelfCheckIn {
   const checkInRequest = useAction('checkInParticipants');
   const [pendingIds, setPendingIds] = useState<string[]>([]);
   const [errorsById, setErrorsById] = useState<SelfCheckIn['errorsById']>({});
+
+  // The user leaves the screen to fix the cause, so a refusal is out of date on their return.
+  useFocusEffect(useCallback(() => () => setErrorsById({}), []));
 
   /** A refusal takes precedence, since the card that explains it may be off screen. */
   function showResult(children: readonly FamilyChild[], errors: SelfCheckIn['errorsById']): void {

@@ -50,8 +50,8 @@ export function CollectorCard({
         <Avatar name={name} photoUri={photoUri} size={size} shape="square" />
       </View>
       <Stack gap={2} align={align} isFlexible={isHorizontal}>
-        <Row gap={6} isWrapping>
-          <Icon icon={ShieldCheck} color="success" />
+        <Row gap={4} isWrapping>
+          <Icon icon={ShieldCheck} color="success" size={19} />
           <Text variant="heading" color="success" maxFontSizeMultiplier={1.3}>
             {t('pickup.verify.authorised')}
           </Text>
