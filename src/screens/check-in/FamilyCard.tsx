@@ -3,8 +3,9 @@ import { getFullName } from '@kinlatch/domain/entities/participant';
 import { getPhoneSuffix } from '@kinlatch/domain/phone';
 import { listArrivingEntries, type RosterEntry } from '@kinlatch/domain/rules/station';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Button } from '../../components/buttons/Button';
 import type { BadgeProps } from '../../components/feedback/Badge';
 import { ListCell } from '../../components/lists/ListGroup';
@@ -23,12 +24,24 @@ interface FamilyCardProps {
   isCheckInOpen: boolean;
   isIgnoringTaps: boolean;
   formatGroupNames: (groupIds: readonly string[]) => string;
-  onCheckIn: (arriving: RosterEntry[]) => void;
-  onOpenChild: (entry: RosterEntry) => void;
+  onCheckIn: (family: RosterEntry[], arriving: RosterEntry[]) => void;
+  onOpenChild: (family: RosterEntry[], entry: RosterEntry) => void;
+}
+
+/** Every check-in rebuilds the entries, but an unchanged document keeps its identity. */
+function arePropsEqual(
+  { entries, ...previous }: FamilyCardProps,
+  { entries: nextEntries, ...next }: FamilyCardProps,
+): boolean {
+  return (
+    shallowEqual(previous, next) &&
+    entries.length === nextEntries.length &&
+    entries.every((entry, index) => shallowEqual(entry, nextEntries[index]))
+  );
 }
 
 /** An only child is one row. Siblings get a family row that holds their button. */
-export function FamilyCard({
+export const FamilyCard = memo(function FamilyCard({
   event,
   entries,
   today,
@@ -68,7 +81,7 @@ export function FamilyCard({
         accessibilityLabel={t('checkIn.family.checkInNames', {
           names: hasSiblings ? formatList(listFirstNames(arriving)) : title,
         })}
-        onPress={() => onCheckIn(arriving)}
+        onPress={() => onCheckIn(entries, arriving)}
       />
     </View>
   );
@@ -100,10 +113,10 @@ export function FamilyCard({
             badge={getBadge(entry)}
             trailing={!hasSiblings && button}
             hasChevron={false}
-            onPress={() => onOpenChild(entry)}
+            onPress={() => onOpenChild(entries, entry)}
           />
         </ListCell>
       ))}
     </View>
   );
-}
+}, arePropsEqual);

@@ -97,9 +97,7 @@ export function RoomList({ room, showsMedicalOnly }: RoomListProps): ReactElemen
         key={`${status}/${groupId}`}
         items={shownEntries}
         getSectionTitle={room.groups.length > 0 ? getSectionTitle : undefined}
-        renderItem={entry => (
-          <RoomRow entry={entry} today={today} onPress={() => setOpenChildId(entry.id)} />
-        )}
+        renderItem={entry => <RoomRow entry={entry} today={today} onOpen={setOpenChildId} />}
         empty={
           groupId !== null || isMedicalOnly ? (
             <EmptyState

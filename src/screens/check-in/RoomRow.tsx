@@ -1,7 +1,8 @@
 import { getFullName } from '@kinlatch/domain/entities/participant';
 import { isArrivalUnconfirmed } from '@kinlatch/domain/rules/check-in';
 import { listCallOrder, type RoomEntry } from '@kinlatch/domain/rules/room';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { ListRow } from '../../components/lists/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { translateAllergies } from '../../i18n/allergens';
@@ -15,10 +16,17 @@ import { ConfirmArrivalButton } from './ConfirmArrivalButton';
 interface RoomRowProps {
   entry: RoomEntry;
   today: string;
-  onPress: () => void;
+  onOpen: (participantId: string) => void;
 }
 
-export function RoomRow({ entry, today, onPress }: RoomRowProps): ReactElement {
+function arePropsEqual(
+  { entry, ...previous }: RoomRowProps,
+  { entry: nextEntry, ...next }: RoomRowProps,
+): boolean {
+  return shallowEqual(previous, next) && shallowEqual(entry, nextEntry);
+}
+
+export const RoomRow = memo(function RoomRow({ entry, today, onOpen }: RoomRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
   const { getMedicalBadge, getVisitBadge } = useParticipantBadges();
@@ -54,7 +62,7 @@ export function RoomRow({ entry, today, onPress }: RoomRowProps): ReactElement {
           firstContact && <CallButton name={firstContact.name} phone={firstContact.phone} />
         )
       }
-      onPress={onPress}
+      onPress={() => onOpen(entry.id)}
     />
   );
-}
+}, arePropsEqual);

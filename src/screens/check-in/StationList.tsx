@@ -1,6 +1,7 @@
 import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import { isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
 import type { SiblingGroup } from '@kinlatch/domain/rules/siblings';
+import type { RosterEntry } from '@kinlatch/domain/rules/station';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '../../components/buttons/Button';
@@ -10,6 +11,7 @@ import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { useGroupNameFormatter } from '../../hooks/useGroups';
 import { useToday } from '../../hooks/useNow';
 import type { Roster } from '../../hooks/useRoster';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useTranslation } from '../../i18n/use-translation';
 import { GroupChips } from '../shared/GroupChips';
 import { CheckInSheet } from './CheckInSheet';
@@ -46,22 +48,24 @@ export function StationList({ event, roster, onFirstVisit }: StationListProps): 
   const [openChild] = eventRoster.listEntries(openChildId === null ? [] : [openChildId]);
   const isSearching = flow.query.trim() !== '';
 
+  const startCheckIn = useStableCallback(flow.startCheckIn);
+  const openEntry = useStableCallback((family: RosterEntry[], entry: RosterEntry) =>
+    entry.attendance?.status === 'checked_in'
+      ? setOpenChildId(entry.id)
+      : flow.openDraft(family, [entry]),
+  );
+
   function renderFamily({ participants }: SiblingGroup): ReactElement {
-    const family = participants.map(eventRoster.getEntry);
     return (
       <FamilyCard
         event={event}
-        entries={family}
+        entries={participants.map(eventRoster.getEntry)}
         today={today}
         isCheckInOpen={isCheckInOpen}
         isIgnoringTaps={flow.isIgnoringTaps}
         formatGroupNames={formatGroupNames}
-        onCheckIn={arriving => flow.startCheckIn(family, arriving)}
-        onOpenChild={entry =>
-          entry.attendance?.status === 'checked_in'
-            ? setOpenChildId(entry.id)
-            : flow.openDraft(family, [entry])
-        }
+        onCheckIn={startCheckIn}
+        onOpenChild={openEntry}
       />
     );
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Row, Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -7,7 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { InboxButton } from '../inbox/InboxButton';
 import { ProfileButton } from '../shared/ProfileButton';
 
-export function HomeTitleBar(): ReactElement {
+export const HomeTitleBar = memo(function HomeTitleBar(): ReactElement {
   const { organisation } = useSession();
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -25,4 +25,4 @@ export function HomeTitleBar(): ReactElement {
       <InboxButton />
     </Row>
   );
-}
+});

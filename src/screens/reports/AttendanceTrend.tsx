@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Badge } from '../../components/feedback/Badge';
 import { Row, Stack } from '../../components/layout/Stack';
 import { Card } from '../../components/lists/Card';
@@ -14,7 +14,7 @@ import { useReportFormatters } from './useReportFormatters';
 const MAX_BAR_HEIGHT = 64;
 
 /** Home's section on recent attendance. It renders nothing until there is history. */
-export function AttendanceTrend(): ReactElement | null {
+export const AttendanceTrend = memo(function AttendanceTrend(): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { isAdmin } = useSession();
@@ -43,4 +43,4 @@ export function AttendanceTrend(): ReactElement | null {
       </Card>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Group } from '@kinlatch/domain/entities/participant';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Chip, ChipRow } from '../../components/inputs/Chip';
 import { useTranslation } from '../../i18n/use-translation';
 
@@ -13,7 +13,7 @@ interface GroupChipsProps {
   children?: ReactNode;
 }
 
-export function GroupChips({
+export const GroupChips = memo(function GroupChips({
   groups,
   groupId,
   onChange,
@@ -36,4 +36,4 @@ export function GroupChips({
       ))}
     </ChipRow>
   );
-}
+});

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hand from 'lucide-react-native/icons/hand';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
@@ -27,7 +27,7 @@ const MAX_OWN_DUTIES = 3;
 const MAX_UNFILLED_EVENTS = 2;
 
 /** The user's next duties and, for an administrator, this week's events that have open duties. */
-export function DutyReminders(): ReactElement | null {
+export const DutyReminders = memo(function DutyReminders(): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatInstant, formatTime } = useFormatters();
@@ -103,4 +103,4 @@ export function DutyReminders(): ReactElement | null {
       </QueryView>
     </>
   );
-}
+});
