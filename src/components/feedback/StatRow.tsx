@@ -21,7 +21,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
           aria-label={`${label}: ${value}`}
           style={styles.stat}
         >
-          <Text variant="display" color={color}>
+          <Text variant="display" color={color} style={styles.value}>
             {value}
           </Text>
           <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.5}>
@@ -33,4 +33,8 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
+  // Keeps two long figures from reading as one.
+  value: { paddingRight: 8 },
+});

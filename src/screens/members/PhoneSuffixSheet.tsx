@@ -40,11 +40,7 @@ export function PhoneSuffixSheet({
         />
       }
     >
-      <Banner
-        tone="primary"
-        icon={ShieldCheck}
-        message={t('members.invitation.verifyMessage', { organisationName })}
-      />
+      {/* The field comes first, so that it stays above the keyboard on a small phone. */}
       <FormTextField
         control={control}
         name="phoneSuffix"
@@ -52,6 +48,11 @@ export function PhoneSuffixSheet({
         keyboardType="number-pad"
         autoComplete="off"
         maxLength={4}
+      />
+      <Banner
+        tone="primary"
+        icon={ShieldCheck}
+        message={t('members.invitation.verifyMessage', { organisationName })}
       />
     </Sheet>
   );

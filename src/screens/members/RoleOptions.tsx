@@ -7,7 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
-import { IconTile } from '../../components/media/IconTile';
+import { Icon } from '../../components/media/Icon';
 import { useTranslation } from '../../i18n/use-translation';
 
 export const ROLE_ICONS: Record<Role, LucideIcon> = {
@@ -29,7 +29,7 @@ export function RoleOptions({ value, onChange }: RoleOptionsProps): ReactElement
       {ALL_ROLES.map(role => (
         <ListRow
           key={role}
-          leading={<IconTile icon={ROLE_ICONS[role]} size={36} />}
+          leading={<Icon icon={ROLE_ICONS[role]} color="primary" size={20} />}
           title={t(`common.roles.${role}`)}
           subtitle={t(`members.roleHints.${role}`)}
           selection={{ role: 'radio', isSelected: role === value }}

@@ -1,5 +1,5 @@
 import type { ReportSession } from '@kinlatch/domain/entities/reports';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Row, Stack } from '../../components/layout/Stack';
 import { SIZES } from '../../themes/tokens';
@@ -45,10 +45,14 @@ export function SessionChart({ sessions, maxBarHeight }: SessionChartProps): Rea
     );
   }
 
-  function centreOnIndex(index: number): void {
-    const offset = Math.round(sessions.length - index - visibleCount / 2) * slotWidth;
-    list.current?.scrollToOffset({ offset: Math.max(offset, 0), animated: false });
+  function scrollPastLatest(sessionCount: number): void {
+    const offset = Math.max(Math.round(sessionCount), 0) * slotWidth;
+    list.current?.scrollToOffset({ offset, animated: false });
   }
+
+  // A rotation changes `slotWidth`, which would leave the bars at each edge clipped.
+  const realignBars = useEffectEvent(() => scrollPastLatest(hiddenLatestCount));
+  useEffect(() => realignBars(), [slotWidth]);
 
   return (
     <Stack
@@ -80,7 +84,7 @@ export function SessionChart({ sessions, maxBarHeight }: SessionChartProps): Rea
             width={width}
             firstVisibleIndex={Math.max(sessions.length - hiddenLatestCount - visibleCount, 0)}
             visibleCount={visibleCount}
-            onSelectIndex={centreOnIndex}
+            onSelectIndex={index => scrollPastLatest(sessions.length - index - visibleCount / 2)}
           />
         </>
       ) : (

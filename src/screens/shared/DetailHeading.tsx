@@ -4,7 +4,8 @@ import { Badge, type BadgeProps } from '../../components/feedback/Badge';
 import { Row, Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/text/Text';
 
-const MAX_DISPLAY_TITLE_LENGTH = 15;
+/** A longer title uses smaller type, to stay beside `leading` on a 320-point screen. */
+const MAX_DISPLAY_TITLE_LENGTH = 11;
 
 interface DetailHeadingProps {
   /** An avatar or a tile. The text moves under it when both do not fit on one line. */

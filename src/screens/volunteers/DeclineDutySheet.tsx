@@ -44,7 +44,7 @@ export function DeclineDutySheet({ duty, onClose }: DeclineDutySheetProps): Reac
       onSubmit={submitDecline}
       onClose={onClose}
     >
-      <Text color="muted">{t('volunteers.decline.message')}</Text>
+      {/* The field comes first, so that it stays above the keyboard on a small phone. */}
       <FormTextField
         isOptional
         multiline
@@ -53,6 +53,7 @@ export function DeclineDutySheet({ duty, onClose }: DeclineDutySheetProps): Reac
         label={t('volunteers.note')}
         hint={t('volunteers.decline.noteHint')}
       />
+      <Text color="muted">{t('volunteers.decline.message')}</Text>
     </SheetForm>
   );
 }
