@@ -59,7 +59,10 @@ export const phoneSchema = z
   .string('common.validation.phone')
   .regex(/^\+[1-9]\d{6,14}$/, 'common.validation.phone');
 
-export const dateSchema = z.iso.date('common.validation.date');
+/** The upper bound keeps date arithmetic within four-digit years. */
+export const dateSchema = z.iso
+  .date('common.validation.date')
+  .refine(date => date < '2200', 'common.validation.date');
 
 export const instantSchema = z.int('common.validation.date').min(0).max(Date.UTC(2100, 0));
 
