@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@kinlatch/domain/time';
 import { createMember, listDocuments } from '../../dev/factories/organisations';
+import { enterWrongPins } from '../../dev/factories/pickup';
 import {
   addRiveraSiblings,
   listUserNotifications,
@@ -53,6 +54,13 @@ describe('undoCheckIn', () => {
     expect(await listUserNotifications(fixture.org, fixture.parent)).toContainEqual(
       expect.objectContaining({ kind: 'alert', title: 'Mia is no longer checked in' }),
     );
+  });
+
+  it('resolves the alert of a locked code', async () => {
+    const fixture = await createCheckedInFixture();
+    await enterWrongPins(fixture.volunteer, fixture.event.id, fixture.participant.id);
+    await submitUndo(fixture);
+    expect(await listDocuments(fixture.org, 'alerts')).toMatchObject([{ status: 'resolved' }]);
   });
 
   it('restores the release that preceded a second visit', async () => {

@@ -9,6 +9,9 @@ import { getFullName, type Participant } from '@kinlatch/domain/entities/partici
 import type { ReasonCode } from '@kinlatch/domain/reason-codes';
 import type { OrgContext } from '../actions/context';
 
+/** The alerts that need an open visit. Their `subjectId` is the attendance's id. */
+export const VISIT_ALERT_KINDS = ['overdue_pickup', 'locked_code'] as const;
+
 export interface AlertRequest {
   kind: AlertKind;
   subjectId: string;
@@ -59,4 +62,14 @@ export async function resolveAlert(
       resolvedBy: context.userId,
     });
   }
+}
+
+export async function resolveVisitAlerts(
+  context: OrgContext,
+  attendanceId: string,
+  resolution: AlertResolution,
+): Promise<void> {
+  await Promise.all(
+    VISIT_ALERT_KINDS.map(kind => resolveAlert(context, kind, attendanceId, resolution)),
+  );
 }

@@ -7,7 +7,7 @@ import { getUndoRefusal, removeLatestVisit, UNDO_WINDOW_MS } from '@kinlatch/dom
 import { isExpectedAtEvent } from '@kinlatch/domain/rules/event-schedule';
 import type { ActionContext } from '../actions/context';
 import { RefusalError } from '../actions/refusal-error';
-import { resolveAlert } from '../alerts/alerts';
+import { resolveVisitAlerts } from '../alerts/alerts';
 import { hasParticipantAccess, type ParticipantRecord } from '../contacts/participant-access';
 import { removeFromPickupCodes } from '../pickup-codes/code-coverage';
 import { type AttendanceRecord, loadAttendanceRecords } from './attendance-records';
@@ -29,7 +29,7 @@ async function cancelVisit(
   saveAttendance(context, { participant, before: attendance, after });
   await removePresence(context, participant.id, event.id);
   await removeFromPickupCodes(context, event.id, contacts);
-  await resolveAlert(context, 'overdue_pickup', attendance.id, 'dismissed');
+  await resolveVisitAlerts(context, attendance.id, 'dismissed');
 }
 
 /** An undo that was queued behind a refused check-in also withdraws the alert which that refusal raised. */

@@ -9,15 +9,13 @@ import { getLatestCheckInAt } from '@kinlatch/domain/rules/check-in';
 import type { PersonIdentity } from '@kinlatch/domain/rules/collectors';
 import { isSameName } from '@kinlatch/domain/text';
 import type { ActionContext } from '../actions/context';
-import { resolveAlert } from '../alerts/alerts';
+import { resolveVisitAlerts, VISIT_ALERT_KINDS } from '../alerts/alerts';
 import { listPresentEventIds, removePresence } from '../attendance/presence';
 import { saveAttendance } from '../attendance/save-attendance';
 import type { DocumentStore } from '../store/document-store';
 import { loadAttendanceRecords } from './attendance-records';
 import { closeOverrideRequest, findPendingRequest } from './override-requests';
 import type { AttendanceRecord } from './pickup-refusal';
-
-const ALERT_KINDS_RESOLVED_BY_RELEASE = ['overdue_pickup', 'locked_code'] as const;
 
 export interface Release {
   releasedAt: number;
@@ -34,9 +32,7 @@ export function prefetchRelease(store: DocumentStore, attendanceId: string): Pro
     loadAttendanceRecords(store, [attendanceId]),
     store.get('presences', participantId),
     store.get('pendingOverrides', participantId),
-    ...ALERT_KINDS_RESOLVED_BY_RELEASE.map(kind =>
-      store.get('alerts', getAlertId(kind, attendanceId)),
-    ),
+    ...VISIT_ALERT_KINDS.map(kind => store.get('alerts', getAlertId(kind, attendanceId))),
   ]);
 }
 
@@ -84,9 +80,7 @@ export async function endVisits(
       auditDetails: isSelfRelease ? { isSelfRelease } : undefined,
     });
     await removePresence(context, participant.id, before.eventId);
-    for (const kind of ALERT_KINDS_RESOLVED_BY_RELEASE) {
-      await resolveAlert(context, kind, before.id, 'released');
-    }
+    await resolveVisitAlerts(context, before.id, 'released');
   }
 
   const request = await findPendingRequest(context, participant.id);
