@@ -1,4 +1,6 @@
 const shared = {
+  // Looking up a global through the sandbox makes per-pixel loops, such as PNG encoding, about 25 times slower.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/(build|functions/lib|dev/functions/lib)/'],
 };
 
