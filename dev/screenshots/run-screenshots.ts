@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import type { Language } from '@kinlatch/domain/entities/user';
 import type { Browser } from 'playwright-core';
 import { startCallableServer } from '../backend/callable-server';
 import {
@@ -23,7 +24,7 @@ const { values: flags, positionals: filters } = parseArgs({
   allowPositionals: true,
   options: {
     variants: { type: 'string', default: Object.keys(VARIANTS).join() },
-    locale: { type: 'string', default: 'en-US' },
+    language: { type: 'string', default: 'en' },
   },
 });
 
@@ -68,7 +69,7 @@ async function captureArea(browser: Browser, area: string): Promise<string[]> {
       functionsUrl: server.url,
       outputDirectory,
       variantNames,
-      locale: flags.locale,
+      language: flags.language as Language,
       reportDefect,
     });
     for (const [name, runScenario] of Object.entries(scenarios).filter(([key]) =>

@@ -1,4 +1,7 @@
+import type { Language } from '@kinlatch/domain/entities/user';
 import type { Page } from 'playwright-core';
+import { LANGUAGE_KEY } from '../../src/services/storage/device-keys';
+import { getStoragePath } from '../../src/services/storage/stored-values';
 import type { RootRoutes, RouteName } from '../../src/types/navigation';
 import type { IsolatedBackend } from '../backend/isolated-backend';
 import { PhoneDriver } from '../browser/phone-driver';
@@ -22,7 +25,8 @@ interface SessionOptions {
   functionsUrl: string;
   outputDirectory: string;
   variantNames: VariantName[];
-  locale: string;
+  /** The language of the captures. Scenarios find controls by their English names. */
+  language: Language;
   reportDefect: (description: string) => void;
 }
 
@@ -47,7 +51,7 @@ export class ScreenshotSession extends PhoneDriver {
     user: (TestUser & { orgId?: string }) | null,
     { orgId = user?.orgId ?? null, ...appOptions }: AppOptions = {},
   ): Promise<void> {
-    const { backend, functionsUrl, locale } = this.options;
+    const { backend, functionsUrl } = this.options;
     const signIn = user
       ? {
           userId: user.userId,
@@ -60,7 +64,7 @@ export class ScreenshotSession extends PhoneDriver {
       ...appOptions,
       projectId: backend.projectId,
       functionsUrl,
-      locale,
+      locale: 'en-US',
       now: backend.clock.now(),
       signIn,
     };
@@ -116,19 +120,33 @@ export class ScreenshotSession extends PhoneDriver {
 
   /** Saves the screen in each variant. `isBusy` captures a loading or saving state instead of waiting for it to end. */
   async captureScreen(name: string, { isBusy = false } = {}): Promise<void> {
-    const { outputDirectory, variantNames, reportDefect } = this.options;
+    const { outputDirectory, variantNames, language, reportDefect } = this.options;
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
     if (!isBusy) {
       await this.waitUntilLoaded();
     }
+    await this.setLanguage(language);
     for (const variantName of variantNames) {
       await this.applyVariant(variantName);
       await this.page.screenshot({ path: `${outputDirectory}/${name}.${variantName}.png` });
     }
+    await this.setLanguage('en');
     await this.applyVariant('light');
     (await this.page.evaluate(listPageDefects)).forEach(defect =>
       reportDefect(`${name}: ${defect}`),
     );
+  }
+
+  private async setLanguage(language: Language): Promise<void> {
+    if (this.options.language === 'en') {
+      return;
+    }
+    const path = getStoragePath({ userId: null, orgId: null }, LANGUAGE_KEY);
+    await this.page.evaluate(
+      entry => window.kinlatchPreview.phone.storage.setString(entry.path, entry.json),
+      { path, json: JSON.stringify(language) },
+    );
+    await this.page.waitForTimeout(SETTLE_DELAY_MS);
   }
 
   private async applyVariant(name: VariantName): Promise<void> {
