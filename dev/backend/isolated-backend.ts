@@ -32,11 +32,8 @@ export function createIsolatedBackend(): IsolatedBackend {
   };
 }
 
-export async function destroyIsolatedBackend({
-  projectId,
-  firestore,
-}: IsolatedBackend): Promise<void> {
-  await firestore.terminate();
+/** The client is left open: terminating it would fail an abandoned request that is still running. */
+export async function destroyIsolatedBackend({ projectId }: IsolatedBackend): Promise<void> {
   await saveIndexReport(projectId);
   await fetch(`${getEmulatorProjectUrl(projectId)}/databases/(default)/documents`, {
     method: 'DELETE',
