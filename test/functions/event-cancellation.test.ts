@@ -6,7 +6,7 @@ import {
   createGroup,
   createParticipant,
 } from '../../dev/factories/roster';
-import { PAGE_SIZE } from '../../functions/src/events/read-pages';
+import { PAGE_SIZE } from '../../functions/src/store/read-pages';
 import {
   checkIn,
   createFamilyFixture,

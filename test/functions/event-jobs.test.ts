@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from '@kinlatch/domain/time';
 import { createBulkParticipants } from '../../dev/factories/bulk-participants';
 import { listDocuments, readDocument } from '../../dev/factories/organisations';
 import { createEvent, createGroup, createParticipant } from '../../dev/factories/roster';
-import { PAGE_SIZE } from '../../functions/src/events/read-pages';
+import { PAGE_SIZE } from '../../functions/src/store/read-pages';
 import { backend, checkIn, createFamilyFixture, createTestOrganisation } from '../support/backend';
 import {
   closeEvent,

@@ -7,7 +7,7 @@ import {
   readDocument,
   writeDocuments,
 } from '../../dev/factories/organisations';
-import { PAGE_SIZE } from '../../functions/src/events/read-pages';
+import { PAGE_SIZE } from '../../functions/src/store/read-pages';
 import {
   backend,
   checkIn,

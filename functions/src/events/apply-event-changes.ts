@@ -3,7 +3,7 @@ import { getCodeExpiresAt } from '@kinlatch/domain/rules/event-schedule';
 import type { OrgContext } from '../actions/context';
 import { queryByEventIds } from '../store/query-by-event-ids';
 import { syncEventDuties } from '../volunteers/sync-event-duties';
-import { PAGE_SIZE } from './read-pages';
+import { PAGE_SIZE } from '../store/read-pages';
 import { affectsAttendances, refreshAttendance } from './refresh-attendances';
 
 export interface EventChange {

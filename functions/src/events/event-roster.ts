@@ -4,7 +4,7 @@ import type { OrgEvent } from '@kinlatch/domain/entities/event';
 import type { Participant } from '@kinlatch/domain/entities/participant';
 import type { Dependencies } from '../dependencies';
 import { createReadStore } from '../store/document-store';
-import { readPages } from './read-pages';
+import { readPages } from '../store/read-pages';
 
 /** Yields the unarchived members of the event's groups, or every unarchived participant when it names none. */
 export function readExpectedParticipants(

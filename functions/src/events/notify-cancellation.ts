@@ -7,7 +7,7 @@ import { runJobTransaction } from '../jobs/run-job-transaction';
 import { createNotifications } from '../notifications/create-notifications';
 import { createReadStore } from '../store/document-store';
 import { listCheckedInAttendances, readExpectedParticipants } from './event-roster';
-import { PAGE_SIZE } from './read-pages';
+import { PAGE_SIZE } from '../store/read-pages';
 import { listSeriesEvents } from './series';
 
 /** Events that were cancelled together and had not ended, by start time. */

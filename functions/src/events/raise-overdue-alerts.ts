@@ -11,7 +11,7 @@ import { runJobTransaction } from '../jobs/run-job-transaction';
 import { listAdministratorIds } from '../members/list-administrator-ids';
 import { createNotifications } from '../notifications/create-notifications';
 import { listCheckedInAttendances } from './event-roster';
-import { PAGE_SIZE } from './read-pages';
+import { PAGE_SIZE } from '../store/read-pages';
 
 /** Rereads the attendance under lock, so that a release in the meantime leaves no alert behind. */
 async function raiseMissingAlert(

@@ -5,7 +5,7 @@ import type { OrgContext } from '../actions/context';
 import { resolveAlert } from '../alerts/alerts';
 import type { Dependencies } from '../dependencies';
 import { runJobTransaction } from '../jobs/run-job-transaction';
-import { readPages } from './read-pages';
+import { readPages } from '../store/read-pages';
 
 export function affectsAttendances(before: OrgEvent, after: OrgEvent): boolean {
   return (['name', 'startsAt', 'endsAt', 'cancelledAt'] as const).some(

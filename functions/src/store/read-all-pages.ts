@@ -1,6 +1,6 @@
 import type { CollectionName, Collections, QuerySpec } from '@kinlatch/domain/collections';
 import type { OrgContext } from '../actions/context';
-import { readPages } from '../events/read-pages';
+import { readPages } from './read-pages';
 
 /** For thousands of documents. Snapshots are far larger than their entities, so it holds one page of them at a time. */
 export async function readAllPages<Name extends CollectionName>(

@@ -7,7 +7,7 @@ import {
   toEntity,
 } from '@kinlatch/domain/collections';
 import type { Dependencies } from '../dependencies';
-import { applyQuerySpec } from '../store/apply-query-spec';
+import { applyQuerySpec } from './apply-query-spec';
 
 /** Documents for each transaction. With their index entries they stay well under Firestore's 10 MiB limit. */
 export const PAGE_SIZE = 250;
