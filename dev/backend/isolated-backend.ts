@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { DEV_PROJECT_ID } from '../settings';
-import { saveIndexReport } from '../stack/index-check';
 import { connectEmulatorAdmin, DEV_SECRETS, getEmulatorProjectUrl } from './emulator-admin';
 import { FakeClock } from './fake-clock';
 import { FakeMailer } from './fake-mailer';
@@ -16,7 +15,10 @@ export interface IsolatedBackend extends Dependencies {
   loggedErrors: { message: string; cause: unknown }[];
 }
 
-/** Dependencies over an empty database of their own, which no trigger, job or other run touches. */
+/**
+ * Dependencies over an empty database of their own, which no trigger, job or other run touches. It lasts
+ * until the emulator stops, because clearing a database that has listeners can stall the emulator.
+ */
 export function createIsolatedBackend(): IsolatedBackend {
   const projectId = `${DEV_PROJECT_ID}-${randomUUID().slice(0, 8)}`;
   const loggedErrors: IsolatedBackend['loggedErrors'] = [];
@@ -30,14 +32,6 @@ export function createIsolatedBackend(): IsolatedBackend {
     loggedErrors,
     logger: { error: (message, cause) => loggedErrors.push({ message, cause }) },
   };
-}
-
-/** The client is left open: terminating it would fail an abandoned request that is still running. */
-export async function destroyIsolatedBackend({ projectId }: IsolatedBackend): Promise<void> {
-  await saveIndexReport(projectId);
-  await fetch(`${getEmulatorProjectUrl(projectId)}/databases/(default)/documents`, {
-    method: 'DELETE',
-  });
 }
 
 export async function loadSecurityRules({ projectId }: IsolatedBackend): Promise<void> {

@@ -3,15 +3,12 @@ import { parseArgs } from 'node:util';
 import type { Language } from '@kinlatch/domain/entities/user';
 import type { Browser } from 'playwright-core';
 import { startCallableServer } from '../backend/callable-server';
-import {
-  createIsolatedBackend,
-  destroyIsolatedBackend,
-  loadSecurityRules,
-} from '../backend/isolated-backend';
+import { createIsolatedBackend, loadSecurityRules } from '../backend/isolated-backend';
 import { launchBrowser } from '../browser/launch-browser';
 import { seedDemoData } from '../seed/seed-demo-data';
 import { PREVIEW_URL } from '../settings';
 import { ensurePreviewServices } from '../stack/dev-stack';
+import { listMissingIndexes, saveIndexReport } from '../stack/index-check';
 import { runCommand } from '../stack/processes';
 import type { ScenarioTable } from './scenario';
 import { ScreenshotSession, type VariantName, VARIANTS } from './screenshot-session';
@@ -84,7 +81,7 @@ async function captureArea(browser: Browser, area: string): Promise<string[]> {
   } finally {
     await page.close();
     await server.close();
-    await destroyIsolatedBackend(backend);
+    await saveIndexReport(backend.projectId);
   }
   return [...defects];
 }
@@ -100,6 +97,7 @@ runCommand(async () => {
     defects.push(...(await captureArea(browser, area)));
   }
   await browser.close();
+  defects.push(...listMissingIndexes().map(index => `firestore.indexes.json lacks ${index}`));
   console.log(
     [...defects, `Screenshots are in screenshots/. Defects: ${defects.length}`].join('\n'),
   );

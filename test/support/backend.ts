@@ -1,7 +1,8 @@
 import { FAKE_CLOCK_START } from '../../dev/backend/fake-clock';
-import { createIsolatedBackend, destroyIsolatedBackend } from '../../dev/backend/isolated-backend';
+import { createIsolatedBackend } from '../../dev/backend/isolated-backend';
 import { createMember, createOrganisation } from '../../dev/factories/organisations';
 import { buildGuardian, createEvent, createParticipant } from '../../dev/factories/roster';
+import { saveIndexReport } from '../../dev/stack/index-check';
 
 /** One backend for each test file. Its clock and fakes are reset before each test. */
 export const backend = createIsolatedBackend();
@@ -13,7 +14,7 @@ beforeEach(() => {
   Object.assign(backend.pushGateway, { deviceIds: [], sends: [], isFailing: false, delayMs: 0 });
 });
 
-afterAll(() => destroyIsolatedBackend(backend));
+afterAll(() => saveIndexReport(backend.projectId));
 
 export function createTestOrganisation(fields = {}) {
   return createOrganisation(backend, fields);
