@@ -19,7 +19,8 @@ export const familyCases: CaseTable<keyof typeof familyContracts> = {
   },
   async sharePickupPass(fixture) {
     await checkInAtStation(fixture);
-    const [pass] = (await fixture.guardian.call('getPickupPasses', {})).contactPasses;
+    const { contactPasses } = await fixture.guardian.call('getPickupPasses', {});
+    const pass = contactPasses.find(({ eventId }) => eventId === fixture.eventId);
     return { caller: fixture.guardian, input: { passId: requireValue(pass, 'contact pass').id } };
   },
   async getFamilyPhoto({ org, guardian, pickupContact, participantId }) {

@@ -14,7 +14,8 @@ import {
 
 async function issueGuardianPass(fixture: CaseFixture): Promise<PickupPass> {
   await checkInAtStation(fixture);
-  const [pass] = (await fixture.guardian.call('getPickupPasses', {})).passes;
+  const { passes } = await fixture.guardian.call('getPickupPasses', {});
+  const pass = passes.find(({ eventId }) => eventId === fixture.eventId);
   return requireValue(pass, 'pass');
 }
 
