@@ -7,6 +7,7 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import { type ReactElement, useState } from 'react';
 import { ConfirmationSlider } from '../../components/buttons/ConfirmationSlider';
 import { Banner } from '../../components/feedback/Banner';
+import { useToastDismissal } from '../../components/feedback/ToastProvider';
 import { useAnnouncement } from '../../components/feedback/use-announcement';
 import { Screen } from '../../components/layout/Screen';
 import { ListGroup } from '../../components/lists/ListGroup';
@@ -45,6 +46,7 @@ export function PickupVerifyScreen({
   const photoUri = usePhotoUri(collector.photoId);
   const release = useAction('releaseParticipants');
   const reportResult = useResultFeedback();
+  useToastDismissal();
   const [groupId] = useGroupFilter();
   const preselectedIds = listPreselectedIds(participants, credential, groupId);
   const [selectedIds, setSelectedIds] = useState(preselectedIds);
